@@ -1,0 +1,86 @@
+from typing import Self
+from uuid import uuid4
+
+from django.contrib.auth.base_user import AbstractBaseUser
+from django.core.validators import MaxValueValidator
+from django.db import models
+
+from apps.companies.models import Office
+from apps.core.models import MAX_TEXT_LENGTH, CompanyModel
+
+
+class Role(models.TextChoices):
+    BENCH_SALES = "bench_sales", "Bench Sales Recruiter"
+    TECH_RECRUITER = "tech_recruiter", "Technical Recruiter"
+    SUPPORT = "support", "Support Specialist"
+    ADMIN = "admin", "Admin"
+
+
+RECRUITER_ROLES = (Role.BENCH_SALES, Role.TECH_RECRUITER)
+
+
+class UserQuerySet(models.QuerySet["User"]):
+    def filter_visible_rows(self, user: "User") -> Self:
+        return self.filter(company_id=user.company_id)
+
+
+class User(CompanyModel, AbstractBaseUser):
+    # Stored in lower case.
+    email = models.EmailField()
+    full_name = models.CharField(max_length=MAX_TEXT_LENGTH)
+    role = models.CharField(max_length=20, choices=Role)
+    office = models.ForeignKey(Office, models.PROTECT, null=True, blank=True, related_name="users")
+    weekly_submission_target = models.PositiveSmallIntegerField(
+        default=0, validators=[MaxValueValidator(1000)]
+    )
+    active = models.BooleanField(default=True)
+
+    objects = UserQuerySet.as_manager()
+
+    USERNAME_FIELD = "email"
+
+    class Meta(CompanyModel.Meta):
+        constraints = [
+            *CompanyModel.Meta.constraints,
+            models.UniqueConstraint(name="user_email_unique", fields=["company", "email"]),
+        ]
+
+    @property
+    def is_admin(self) -> bool:
+        return self.role == Role.ADMIN
+
+    @property
+    def is_support(self) -> bool:
+        return self.role == Role.SUPPORT
+
+
+class Session(CompanyModel):
+    """One sign-in on one device. Deleting the row revokes all of its tokens.
+
+    Only the ids (jti) of refresh tokens are stored, never the tokens.
+    """
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="sessions")
+    current_token_id = models.UUIDField(default=uuid4)
+    previous_token_id = models.UUIDField(null=True)
+    expires_at = models.DateTimeField()
+
+
+class CodePurpose(models.TextChoices):
+    INVITE = "invite"
+    PASSWORD_RESET = "password_reset"
+
+
+class OneTimeCode(CompanyModel):
+    user = models.ForeignKey(User, models.CASCADE, related_name="one_time_codes")
+    purpose = models.CharField(max_length=20, choices=CodePurpose)
+    code_hash = models.CharField(max_length=64)
+    expires_at = models.DateTimeField()
+
+    class Meta(CompanyModel.Meta):
+        constraints = [
+            *CompanyModel.Meta.constraints,
+            models.UniqueConstraint(
+                name="one_time_code_unique", fields=["company", "user", "purpose"]
+            ),
+        ]

@@ -1,0 +1,30 @@
+from rest_framework import serializers
+
+from apps.accounts.serializers.users import CurrentUserSerializer
+from apps.core.models import MAX_TEXT_LENGTH
+from apps.core.serializers import ApiSerializer
+
+MAX_PASSWORD_LENGTH = 128
+
+
+class CompanyCodeSerializer(ApiSerializer):
+    code = serializers.CharField(max_length=MAX_TEXT_LENGTH, write_only=True)
+    name = serializers.CharField(read_only=True)
+
+
+class LoginSerializer(ApiSerializer):
+    company_code = serializers.CharField(max_length=MAX_TEXT_LENGTH)
+    email = serializers.EmailField(max_length=254)
+    password = serializers.CharField(max_length=MAX_PASSWORD_LENGTH, trim_whitespace=False)
+
+
+class RefreshTokenSerializer(ApiSerializer):
+    refresh_token = serializers.CharField(max_length=1024)
+
+
+class TokenPairSerializer(RefreshTokenSerializer):
+    access_token = serializers.CharField()
+
+
+class SessionSerializer(TokenPairSerializer):
+    user = CurrentUserSerializer()

@@ -1,0 +1,11 @@
+from tests.roles import ALL_ROLES, RECRUITERS_AND_ADMIN
+
+PERMISSIONS = {
+    "GET /candidates": ALL_ROLES,
+    "POST /candidates": RECRUITERS_AND_ADMIN,
+    "GET /candidates/count": ALL_ROLES,
+    "GET /candidates/skills": ALL_ROLES,
+    "GET /candidates/{id}": ALL_ROLES,
+    "PATCH /candidates/{id}": RECRUITERS_AND_ADMIN,
+    "DELETE /candidates/{id}": RECRUITERS_AND_ADMIN,
+}

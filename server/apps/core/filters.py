@@ -1,0 +1,31 @@
+from typing import Any
+
+from django.db import models
+from django_filters import rest_framework as filters
+
+from apps.core.errors import RowNotFoundError
+from apps.core.naming import convert_to_camel_case
+
+
+class ApiFilterSet(filters.FilterSet):
+    """Exposes snake_case filters as camelCase query parameters."""
+
+    @classmethod
+    def get_filters(cls) -> dict[str, filters.Filter]:
+        return {convert_to_camel_case(name): item for name, item in super().get_filters().items()}
+
+
+class VisibleRowFilter(filters.UUIDFilter):
+    """Filters by a related id, and responds 404 when the caller may not see that row."""
+
+    def __init__(self, related_model: type[models.Model], **kwargs: Any) -> None:
+        super().__init__(**kwargs)
+        self.related_model: Any = related_model
+
+    def filter(self, queryset: models.QuerySet, value: Any) -> models.QuerySet:
+        if value is None:
+            return queryset
+        visible_rows = self.related_model.objects.filter_visible_rows(self.parent.request.user)
+        if not visible_rows.filter(pk=value).exists():
+            raise RowNotFoundError
+        return super().filter(queryset, value)

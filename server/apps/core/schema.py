@@ -1,0 +1,35 @@
+from typing import Any
+
+from drf_spectacular.openapi import AutoSchema
+from drf_spectacular.utils import inline_serializer
+from rest_framework import serializers
+
+ERROR_SERIALIZER = inline_serializer(
+    "Error",
+    {
+        "code": serializers.CharField(),
+        "detail": serializers.CharField(),
+        "fields": serializers.DictField(
+            child=serializers.ListField(child=serializers.CharField()), required=False
+        ),
+        "context": serializers.DictField(required=False),
+    },
+)
+
+
+class ErrorDocumentingSchema(AutoSchema):
+    """Adds the shared error body to every operation, and the replay response to creates."""
+
+    def get_operation(self, *args: Any, **kwargs: Any) -> Any:
+        operation = super().get_operation(*args, **kwargs)
+        if operation is None:
+            return None
+        responses = operation["responses"]
+        if "201" in responses and hasattr(self.view, "create_row"):
+            responses["200"] = {**responses["201"], "description": "The stored row, on a replay."}
+        error_component = self.resolve_serializer(ERROR_SERIALIZER, "response")
+        responses["4XX"] = {
+            "description": "A refusal.",
+            "content": {"application/json": {"schema": error_component.ref}},
+        }
+        return operation

@@ -1,0 +1,3 @@
+from tests.roles import PUBLIC
+
+PERMISSIONS = {"GET /health": PUBLIC}

@@ -1,0 +1,3 @@
+from tests.roles import ALL_ROLES
+
+PERMISSIONS = {"GET /events": ALL_ROLES}

@@ -1,0 +1,17 @@
+import os
+from typing import Any
+
+from django.core.asgi import get_asgi_application
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+
+django_application = get_asgi_application()
+
+
+async def application(scope: dict[str, Any], receive: Any, send: Any) -> None:
+    # ASGIHandler.__call__ reserves one thread for the lifetime of a request. Event streams call
+    # handle() directly, so that all of them share one thread.
+    if scope["type"] == "http" and scope["path"] == "/events":
+        await django_application.handle(scope, receive, send)
+    else:
+        await django_application(scope, receive, send)

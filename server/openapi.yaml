@@ -1,0 +1,1159 @@
+openapi: 3.0.3
+info:
+  title: Benchline API
+  version: 1.0.0
+paths:
+  /auth/company-code:
+    post:
+      operationId: auth_company_code_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CompanyCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CompanyCode'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/login:
+    post:
+      operationId: auth_login_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoginRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/logout:
+    post:
+      operationId: auth_logout_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/refresh:
+    post:
+      operationId: auth_refresh_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /candidates:
+    get:
+      operationId: candidates_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: skill
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: 8f27f9dc044c118b
+            enum:
+            - available
+            - inactive
+            - interviewing
+            - on_bench
+            - placed
+            - submitted
+        explode: true
+        style: form
+      - in: query
+        name: visa
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: 6ee9b4395d3d7cfa
+            enum:
+            - CPT
+            - E3
+            - GC
+            - GC_EAD
+            - H1B
+            - H4_EAD
+            - L1
+            - L2_EAD
+            - OPT
+            - STEM_OPT
+            - TN
+            - USC
+            - other
+        explode: true
+        style: form
+      tags:
+      - candidates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCandidateList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: candidates_create
+      tags:
+      - candidates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CandidateRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Candidate'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Candidate'
+          description: The stored row, on a replay.
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /candidates/{id}:
+    get:
+      operationId: candidates_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - candidates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Candidate'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: candidates_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - candidates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCandidateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Candidate'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: candidates_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - candidates
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /candidates/count:
+    get:
+      operationId: candidates_count_retrieve
+      tags:
+      - candidates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CandidateCount'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /candidates/skills:
+    get:
+      operationId: candidates_skills_retrieve
+      description: The most frequent tags of the caller's newest candidates, for suggestions.
+      tags:
+      - candidates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SkillList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /colleagues:
+    get:
+      operationId: colleagues_list
+      description: The names and roles of everyone in the caller's company.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - colleagues
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedColleagueList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: health_retrieve
+      description: Responds 200 when the process can open a database transaction.
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: me_retrieve
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events:
+    get:
+      operationId: events_retrieve
+      description: 'Server-sent events: `ready` once, then `change` with `{topics}`,
+        and `heartbeat` while idle. A topic names a kind of record that changed. Events
+        carry no record data.'
+      tags:
+      - events
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          description: The stream.
+          content:
+            text/event-stream:
+              schema:
+                type: string
+components:
+  schemas:
+    Candidate:
+      type: object
+      description: Base for a SyncedModel. Meta.fields must list id, updated_at and
+        write_id.
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        ownerId:
+          type: string
+          format: uuid
+        supportUserId:
+          type: string
+          format: uuid
+          nullable: true
+        fullName:
+          type: string
+          maxLength: 120
+        jobTitle:
+          type: string
+          maxLength: 120
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 40
+        skills:
+          type: array
+          items:
+            type: string
+            maxLength: 120
+          maxItems: 15
+          minItems: 1
+        experienceYears:
+          type: number
+          format: double
+          maximum: 50
+          minimum: 0
+        visa:
+          enum:
+          - H1B
+          - GC
+          - USC
+          - OPT
+          - STEM_OPT
+          - CPT
+          - H4_EAD
+          - GC_EAD
+          - TN
+          - L1
+          - L2_EAD
+          - E3
+          - other
+          type: string
+          x-spec-enum-id: 6ee9b4395d3d7cfa
+        visaExpiresOn:
+          type: string
+          format: date
+          nullable: true
+        location:
+          type: string
+          maxLength: 120
+        relocate:
+          type: boolean
+        relocationNote:
+          type: string
+          maxLength: 120
+        rate:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+          nullable: true
+        rateTerms:
+          enum:
+          - c2c
+          - w2
+          - '1099'
+          - ''
+          - null
+          type: string
+          x-spec-enum-id: 697f37558659ada6
+          nullable: true
+        availableFrom:
+          type: string
+          format: date
+          nullable: true
+        benchSince:
+          type: string
+          format: date
+          nullable: true
+        status:
+          enum:
+          - available
+          - on_bench
+          - submitted
+          - interviewing
+          - placed
+          - inactive
+          type: string
+          x-spec-enum-id: 8f27f9dc044c118b
+        notes:
+          type: string
+          maxLength: 4000
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - companyId
+      - createdAt
+      - experienceYears
+      - fullName
+      - location
+      - skills
+      - visa
+    CandidateCount:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        count:
+          type: integer
+      required:
+      - count
+    CandidateRequest:
+      type: object
+      description: Base for a SyncedModel. Meta.fields must list id, updated_at and
+        write_id.
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        supportUserId:
+          type: string
+          format: uuid
+          nullable: true
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        jobTitle:
+          type: string
+          maxLength: 120
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 40
+        skills:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          maxItems: 15
+          minItems: 1
+        experienceYears:
+          type: number
+          format: double
+          maximum: 50
+          minimum: 0
+        visa:
+          enum:
+          - H1B
+          - GC
+          - USC
+          - OPT
+          - STEM_OPT
+          - CPT
+          - H4_EAD
+          - GC_EAD
+          - TN
+          - L1
+          - L2_EAD
+          - E3
+          - other
+          type: string
+          x-spec-enum-id: 6ee9b4395d3d7cfa
+        visaExpiresOn:
+          type: string
+          format: date
+          nullable: true
+        location:
+          type: string
+          minLength: 1
+          maxLength: 120
+        relocate:
+          type: boolean
+        relocationNote:
+          type: string
+          maxLength: 120
+        rate:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+          nullable: true
+        rateTerms:
+          enum:
+          - c2c
+          - w2
+          - '1099'
+          - ''
+          - null
+          type: string
+          x-spec-enum-id: 697f37558659ada6
+          nullable: true
+        availableFrom:
+          type: string
+          format: date
+          nullable: true
+        benchSince:
+          type: string
+          format: date
+          nullable: true
+        status:
+          enum:
+          - available
+          - on_bench
+          - submitted
+          - interviewing
+          - placed
+          - inactive
+          type: string
+          x-spec-enum-id: 8f27f9dc044c118b
+        notes:
+          type: string
+          maxLength: 4000
+        updatedAt:
+          type: string
+          format: date-time
+        writeId:
+          type: string
+          format: uuid
+          writeOnly: true
+      required:
+      - experienceYears
+      - fullName
+      - location
+      - skills
+      - visa
+    Colleague:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        fullName:
+          type: string
+          readOnly: true
+        role:
+          enum:
+          - bench_sales
+          - tech_recruiter
+          - support
+          - admin
+          type: string
+          x-spec-enum-id: a66040a8dced984f
+          readOnly: true
+        active:
+          type: boolean
+          readOnly: true
+      required:
+      - active
+      - fullName
+      - id
+      - role
+    Company:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        code:
+          type: string
+          readOnly: true
+        allowedDomains:
+          type: array
+          items:
+            type: string
+            title: Allowed domains
+            maxLength: 253
+        timeZone:
+          type: string
+          maxLength: 64
+        weekStartsOn:
+          type: integer
+          maximum: 6
+          minimum: 0
+        pointWeights:
+          $ref: '#/components/schemas/PointWeights'
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - allowedDomains
+      - code
+      - createdAt
+      - id
+      - name
+      - pointWeights
+      - timeZone
+    CompanyCode:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        name:
+          type: string
+          readOnly: true
+      required:
+      - name
+    CompanyCodeRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        code:
+          type: string
+          writeOnly: true
+          minLength: 1
+          maxLength: 120
+      required:
+      - code
+    CurrentUser:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        fullName:
+          type: string
+          readOnly: true
+        role:
+          enum:
+          - bench_sales
+          - tech_recruiter
+          - support
+          - admin
+          type: string
+          x-spec-enum-id: a66040a8dced984f
+          readOnly: true
+        weeklySubmissionTarget:
+          type: integer
+          readOnly: true
+        active:
+          type: boolean
+          readOnly: true
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        company:
+          allOf:
+          - $ref: '#/components/schemas/Company'
+          readOnly: true
+        officeId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        office:
+          allOf:
+          - $ref: '#/components/schemas/Office'
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - active
+      - company
+      - companyId
+      - createdAt
+      - email
+      - fullName
+      - id
+      - office
+      - officeId
+      - role
+      - weeklySubmissionTarget
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        detail:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+        context:
+          type: object
+          additionalProperties: {}
+      required:
+      - code
+      - detail
+    Health:
+      type: object
+      properties:
+        status:
+          type: string
+      required:
+      - status
+    LoginRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        companyCode:
+          type: string
+          minLength: 1
+          maxLength: 120
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - companyCode
+      - email
+      - password
+    Office:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radiusM:
+          type: integer
+          maximum: 1000
+          minimum: 50
+        timeZone:
+          type: string
+          maxLength: 64
+        lateThresholdTime:
+          type: string
+          format: time
+        workdayEndTime:
+          type: string
+          format: time
+        workingDays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+            title: Working days
+      required:
+      - id
+      - lat
+      - lng
+      - name
+      - radiusM
+      - timeZone
+    PaginatedCandidateList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Candidate'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedColleagueList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Colleague'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PatchedCandidateRequest:
+      type: object
+      description: Base for a SyncedModel. Meta.fields must list id, updated_at and
+        write_id.
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        supportUserId:
+          type: string
+          format: uuid
+          nullable: true
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        jobTitle:
+          type: string
+          maxLength: 120
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        phone:
+          type: string
+          maxLength: 40
+        skills:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          maxItems: 15
+          minItems: 1
+        experienceYears:
+          type: number
+          format: double
+          maximum: 50
+          minimum: 0
+        visa:
+          enum:
+          - H1B
+          - GC
+          - USC
+          - OPT
+          - STEM_OPT
+          - CPT
+          - H4_EAD
+          - GC_EAD
+          - TN
+          - L1
+          - L2_EAD
+          - E3
+          - other
+          type: string
+          x-spec-enum-id: 6ee9b4395d3d7cfa
+        visaExpiresOn:
+          type: string
+          format: date
+          nullable: true
+        location:
+          type: string
+          minLength: 1
+          maxLength: 120
+        relocate:
+          type: boolean
+        relocationNote:
+          type: string
+          maxLength: 120
+        rate:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+          nullable: true
+        rateTerms:
+          enum:
+          - c2c
+          - w2
+          - '1099'
+          - ''
+          - null
+          type: string
+          x-spec-enum-id: 697f37558659ada6
+          nullable: true
+        availableFrom:
+          type: string
+          format: date
+          nullable: true
+        benchSince:
+          type: string
+          format: date
+          nullable: true
+        status:
+          enum:
+          - available
+          - on_bench
+          - submitted
+          - interviewing
+          - placed
+          - inactive
+          type: string
+          x-spec-enum-id: 8f27f9dc044c118b
+        notes:
+          type: string
+          maxLength: 4000
+        updatedAt:
+          type: string
+          format: date-time
+        writeId:
+          type: string
+          format: uuid
+          writeOnly: true
+    PointWeights:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        submission:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        interview:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        placement:
+          type: integer
+          maximum: 1000
+          minimum: 0
+      required:
+      - interview
+      - placement
+      - submission
+    RefreshTokenRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        refreshToken:
+          type: string
+          minLength: 1
+          maxLength: 1024
+      required:
+      - refreshToken
+    Session:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        refreshToken:
+          type: string
+          maxLength: 1024
+        accessToken:
+          type: string
+        user:
+          $ref: '#/components/schemas/CurrentUser'
+      required:
+      - accessToken
+      - refreshToken
+      - user
+    SkillList:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        skills:
+          type: array
+          items:
+            type: string
+      required:
+      - skills
+    TokenPair:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        refreshToken:
+          type: string
+          maxLength: 1024
+        accessToken:
+          type: string
+      required:
+      - accessToken
+      - refreshToken
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
