@@ -1,0 +1,63 @@
+export { Button } from "./controls/Button";
+export { Chip, ChipRow } from "./controls/Chip";
+export { ActiveFilterChip, FilterChip } from "./controls/FilterChip";
+export { AddButton, IconButton } from "./controls/IconButton";
+export { SearchField } from "./controls/SearchField";
+export { SegmentedControl } from "./controls/SegmentedControl";
+export { SwitchRow } from "./controls/SwitchRow";
+export { TextButton } from "./controls/TextButton";
+export { Touchable } from "./controls/Touchable";
+export { useFilters } from "./controls/useFilters";
+export { AppText } from "./display/AppText";
+export { Avatar } from "./display/Avatar";
+export { Badge } from "./display/Badge";
+export { BrandMark } from "./display/BrandMark";
+export { Icon } from "./display/Icon";
+export { IconText } from "./display/IconText";
+export { IconTile } from "./display/IconTile";
+export { Notice } from "./display/Notice";
+export { ProgressBar } from "./display/ProgressBar";
+export { StatTile } from "./display/StatTile";
+export { TagList } from "./display/TagList";
+export { ChoiceField } from "./form/ChoiceField";
+export { DateField, TimeField } from "./form/DateTimeFields";
+export { FieldFrame } from "./form/FieldFrame";
+export { FormScreen } from "./form/FormScreen";
+export { FormScrollView, useFormLayout } from "./form/FormScrollView";
+export { InputBox, PickerBox } from "./form/InputBox";
+export { PasswordField } from "./form/PasswordField";
+export { RecordFormLoader } from "./form/RecordFormLoader";
+export { SelectField } from "./form/SelectField";
+export { SubmitButton } from "./form/SubmitButton";
+export { SwitchField } from "./form/SwitchField";
+export { createTagValue, getTags, TagField } from "./form/TagField";
+export { TextField } from "./form/TextField";
+export { TextInputBox } from "./form/TextInputBox";
+export { useDiscardGuard } from "./form/useDiscardGuard";
+export { useFormSubmit } from "./form/useFormSubmit";
+export { Card } from "./layout/Card";
+export { Divider } from "./layout/Divider";
+export { GradientCard } from "./layout/GradientCard";
+export { DetailRow, ListRow } from "./layout/ListRow";
+export { PagedList } from "./layout/PagedList";
+export { RowGroup } from "./layout/RowGroup";
+export { Screen, ScreenBannerContext, ScreenFooter } from "./layout/Screen";
+export { ScreenHeader } from "./layout/ScreenHeader";
+export { ScrollContent, useContentPadding } from "./layout/ScrollContent";
+export { SectionHeader } from "./layout/SectionHeader";
+export { Column, Row } from "./layout/Stack";
+export { useRefreshControl } from "./layout/useRefreshControl";
+export { ConfirmationProvider, useConfirmation } from "./overlays/ConfirmationProvider";
+export { MessageSheet } from "./overlays/MessageSheet";
+export { ModalScreen } from "./overlays/ModalScreen";
+export { OptionPicker } from "./overlays/OptionPicker";
+export { Sheet } from "./overlays/Sheet";
+export { ToastHost, useToast } from "./overlays/ToastHost";
+export { EmptyState, NoMatchState } from "./states/EmptyState";
+export {
+  isRecordGone,
+  QueryContent,
+  QueryScrollContent,
+  RefetchErrorNotice,
+} from "./states/QueryContent";
+export { CardListSkeleton, Skeleton, SkeletonBlock } from "./states/Skeleton";

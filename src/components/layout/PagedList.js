@@ -1,0 +1,64 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet } from "react-native";
+
+import { spacing } from "../../assets/theme";
+import { QueryContent, RefetchErrorNotice } from "../states/QueryContent";
+import { useContentPadding } from "./ScrollContent";
+import { SectionHeader } from "./SectionHeader";
+import { Column } from "./Stack";
+import { useRefreshControl } from "./useRefreshControl";
+
+/**
+ * An endless list with its loading, error and empty states. `query` comes from usePagedQuery.
+ * `getSectionTitle(row)` adds a section header wherever its result changes.
+ */
+export function PagedList({ query, renderRow, getSectionTitle, header, emptyState, skeleton }) {
+  const { rows } = query;
+
+  function renderItem({ item, index }) {
+    const title = getSectionTitle?.(item);
+    const previousRow = rows[index - 1];
+    const startsSection = title && (!previousRow || getSectionTitle(previousRow) !== title);
+    return (
+      <Column gap="sm" style={styles.item}>
+        {startsSection && <SectionHeader title={title} />}
+        {renderRow(item)}
+      </Column>
+    );
+  }
+
+  function fetchNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderItem}
+      keyExtractor={(row) => row.id}
+      onEndReached={fetchNextPage}
+      onEndReachedThreshold={2}
+      refreshControl={useRefreshControl(query.refetch)}
+      contentContainerStyle={useContentPadding()}
+      keyboardShouldPersistTaps="handled"
+      // When enabled, a new first row is inserted above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <Column gap="sm" style={header && styles.header}>
+          {header}
+          <RefetchErrorNotice query={query} />
+        </Column>
+      }
+      ListEmptyComponent={
+        <QueryContent query={query} skeleton={skeleton}>
+          {() => emptyState}
+        </QueryContent>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+  item: { paddingBottom: spacing.md },
+});

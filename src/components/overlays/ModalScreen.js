@@ -1,0 +1,28 @@
+import { Modal, StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { Screen } from "../layout/Screen";
+
+/** A full-screen picker that is open while it is mounted. It covers sheets and toasts. */
+export function ModalScreen({ title, onClose, children, ...screenProps }) {
+  return (
+    <Modal
+      aria-label={title}
+      animationType={useReducedMotion() ? "none" : "slide"}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Screen title={title} onClose={onClose} {...screenProps}>
+          {children}
+        </Screen>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

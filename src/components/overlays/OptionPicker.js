@@ -1,0 +1,79 @@
+import { useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { spacing } from "../../assets/theme";
+import { matchesSearch } from "../../helpers/search";
+import { SearchField } from "../controls/SearchField";
+import { AppText } from "../display/AppText";
+import { Icon } from "../display/Icon";
+import { Divider } from "../layout/Divider";
+import { ListRow } from "../layout/ListRow";
+import { RowGroup } from "../layout/RowGroup";
+import { useContentPadding } from "../layout/ScrollContent";
+import { NoMatchState } from "../states/EmptyState";
+import { ModalScreen } from "./ModalScreen";
+import { Sheet } from "./Sheet";
+
+const MAX_SHEET_OPTION_COUNT = 14;
+
+function SearchableOptionList({ options, renderOption }) {
+  const [search, setSearch] = useState("");
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField placeholder="Search" onSearch={setSearch} />
+      </View>
+      <FlatList
+        data={options.filter((option) => matchesSearch([option.label, option.hint], search))}
+        renderItem={({ item }) => renderOption(item)}
+        keyExtractor={(option) => String(option.value)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={useContentPadding()}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={NoMatchState}
+      />
+    </>
+  );
+}
+
+/** Picks one of `options` ({ value, label, hint }): in a sheet, or with search when many. */
+export function OptionPicker({ title, options, value, onSelect, onClose }) {
+  function renderOption(option) {
+    const isSelected = option.value === value;
+    return (
+      <ListRow
+        key={String(option.value)}
+        role="radio"
+        aria-checked={isSelected}
+        title={option.label}
+        subtitle={option.hint}
+        trailing={isSelected && <Icon name="checkmark-circle" size={22} color="accent" />}
+        onPress={() => {
+          onClose();
+          onSelect(option.value);
+        }}
+      />
+    );
+  }
+
+  if (options.length > MAX_SHEET_OPTION_COUNT) {
+    return (
+      <ModalScreen title={title} onClose={onClose}>
+        <SearchableOptionList options={options} renderOption={renderOption} />
+      </ModalScreen>
+    );
+  }
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {options.length > 0 ? (
+        <RowGroup>{options.map(renderOption)}</RowGroup>
+      ) : (
+        <AppText color="muted">Nothing to choose from yet.</AppText>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+});

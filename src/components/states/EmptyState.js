@@ -1,0 +1,46 @@
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../assets/theme";
+import { Button } from "../controls/Button";
+import { AppText } from "../display/AppText";
+import { IconTile } from "../display/IconTile";
+
+/** `action` holds the props of a Button. */
+export function EmptyState({ icon, tone = "primary", title, message, action, isCompact = false }) {
+  return (
+    <View style={[styles.container, isCompact && styles.compact]}>
+      <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 84} />
+      <AppText variant={isCompact ? "strong" : "title"} align="center">
+        {title}
+      </AppText>
+      {message && (
+        <AppText color="muted" align="center">
+          {message}
+        </AppText>
+      )}
+      {action && <Button isCompact={isCompact} {...action} />}
+    </View>
+  );
+}
+
+export function NoMatchState({ onClear }) {
+  return (
+    <EmptyState
+      icon="search"
+      tone="accent"
+      title="No matches"
+      message="Try another search or fewer filters."
+      action={onClear && { label: "Clear filters", variant: "tonal", onPress: onClear }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 88,
+  },
+  compact: { paddingVertical: spacing.xl },
+});
