@@ -1,0 +1,35 @@
+import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
+import { AppState } from "react-native";
+
+export function createQueryClient() {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { staleTime: 30_000, retry: false },
+      // Offline, a mutation fails at once instead of running later without the user's knowledge.
+      mutations: { networkMode: "always" },
+    },
+  });
+}
+
+/** Feeds the connection and foreground state to TanStack Query, and returns the cleanup function. */
+export function connectQueryManagers(network) {
+  const unsubscribe = network.subscribe((isOnline) => onlineManager.setOnline(isOnline));
+  const appStateSubscription = AppState.addEventListener("change", (state) => {
+    focusManager.setFocused(state !== "background");
+  });
+  return () => {
+    unsubscribe();
+    appStateSubscription.remove();
+  };
+}
+
+/**
+ * Refetches the queries that depend on `topics`. A query depends on the first element of its key
+ * and on each entry of its `meta.topics`.
+ */
+export function invalidateTopics(queryClient, topics) {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey, meta }) =>
+      [queryKey[0], ...(meta?.topics ?? [])].some((topic) => topics.includes(topic)),
+  });
+}

@@ -1,0 +1,32 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+
+/** @param {import("./schema").components["schemas"]["PaginatedCandidateList"]} page */
+function getNextCursor(page) {
+  return page.next && new URL(page.next).searchParams.get("cursor");
+}
+
+/** An infinite query over `fetchPage({ ...filters, cursor })`, with its `rows` in one array. */
+export function usePagedQuery({ queryKey, filters = {}, fetchPage, ...queryOptions }) {
+  const query = useInfiniteQuery({
+    queryKey: [...queryKey, filters],
+    queryFn: ({ pageParam }) => fetchPage({ ...filters, cursor: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: getNextCursor,
+    ...queryOptions,
+  });
+  const rows = useMemo(() => query.data?.pages.flatMap((page) => page.results) ?? [], [query.data]);
+  return { ...query, rows };
+}
+
+/** Fetches pages until the list ends or `maxRowCount` is reached. */
+export async function fetchAllRows(fetchPage, filters = {}, maxRowCount = Infinity) {
+  const rows = [];
+  let cursor = null;
+  do {
+    const page = await fetchPage({ ...filters, cursor });
+    rows.push(...page.results);
+    cursor = getNextCursor(page);
+  } while (cursor && rows.length < maxRowCount);
+  return rows;
+}

@@ -1,0 +1,1 @@
+export { AppearanceProvider } from "./components/AppearanceProvider";

@@ -1,0 +1,2 @@
+export { AuthLayout } from "./components/AuthLayout";
+export { useCompanyLookup, useSignIn } from "./hooks/useSignIn";

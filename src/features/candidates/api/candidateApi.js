@@ -1,0 +1,30 @@
+import { httpClient } from "../../../api/httpClient";
+
+/** @typedef {import("../../../api/schema").components["schemas"]} Schemas */
+
+/**
+ * @param {import("../../../api/schema").operations["candidates_list"]["parameters"]["query"]} params
+ * @returns {Promise<Schemas["PaginatedCandidateList"]>}
+ */
+export function fetchCandidatePage(params) {
+  return httpClient.get("/candidates", { params });
+}
+
+/** @returns {Promise<Schemas["Candidate"]>} */
+export function fetchCandidate(candidateId) {
+  return httpClient.get(`/candidates/${candidateId}`);
+}
+
+/** @returns {Promise<Schemas["CandidateCount"]>} */
+export function fetchCandidateCount() {
+  return httpClient.get("/candidates/count");
+}
+
+/** @returns {Promise<Schemas["SkillList"]>} */
+export function fetchSkills() {
+  return httpClient.get("/candidates/skills");
+}
+
+export function deleteCandidate(candidateId) {
+  return httpClient.delete(`/candidates/${candidateId}`);
+}

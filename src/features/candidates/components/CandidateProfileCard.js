@@ -1,0 +1,47 @@
+import { AppText, Avatar, Card, Column, Divider, Row, TagList } from "../../../components";
+import { formatRate, joinParts } from "../../../helpers/format";
+import { RecordStatusBadge } from "../../sync";
+import {
+  describeCandidateStatus,
+  formatAvailability,
+  formatExperience,
+  VISA_LABELS,
+} from "../lib/candidateLabels";
+
+function Figure({ label, value }) {
+  return (
+    <Column gap="none">
+      <AppText variant="strong" align="center">
+        {value}
+      </AppText>
+      <AppText variant="secondary" align="center">
+        {label}
+      </AppText>
+    </Column>
+  );
+}
+
+export function CandidateProfileCard({ candidate }) {
+  return (
+    <Card>
+      <Row>
+        <Avatar name={candidate.fullName} size={56} />
+        <Column gap="none" isFlexible>
+          <AppText variant="title">{candidate.fullName}</AppText>
+          <AppText variant="secondary">
+            {joinParts(candidate.location, candidate.relocate && "relocates")}
+          </AppText>
+        </Column>
+        <RecordStatusBadge record={candidate} status={describeCandidateStatus(candidate)} />
+      </Row>
+      <TagList tags={candidate.skills} />
+      <Divider />
+      <Row canWrap gap="sm" justify="space-around">
+        <Figure label="Experience" value={formatExperience(candidate.experienceYears)} />
+        <Figure label="Visa" value={VISA_LABELS[candidate.visa]} />
+        {candidate.rate != null && <Figure label="Rate" value={formatRate(candidate.rate)} />}
+        <Figure label="Available" value={formatAvailability(candidate)} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import { formatCount, joinParts } from "../../../helpers/format";
+import { countDaysBetween, formatDate, getDateString } from "../../../helpers/time";
+
+export const CANDIDATE_STATUSES = {
+  available: { label: "Available", tone: "success" },
+  on_bench: { label: "On bench", tone: "warning" },
+  submitted: { label: "Submitted", tone: "accent" },
+  interviewing: { label: "Interviewing", tone: "violet" },
+  placed: { label: "Placed", tone: "success" },
+  inactive: { label: "Inactive", tone: "neutral" },
+};
+
+export const VISA_LABELS = {
+  H1B: "H1B",
+  GC: "GC",
+  USC: "USC",
+  OPT: "OPT",
+  STEM_OPT: "STEM OPT",
+  CPT: "CPT",
+  H4_EAD: "H4 EAD",
+  GC_EAD: "GC EAD",
+  TN: "TN",
+  L1: "L1",
+  L2_EAD: "L2 EAD",
+  E3: "E3",
+  other: "Other",
+};
+
+export const RATE_TERMS_LABELS = { c2c: "C2C", w2: "W2", 1099: "1099" };
+
+export function formatExperience(experienceYears) {
+  return formatCount(experienceYears, "yr");
+}
+
+export function formatAvailability({ availableFrom }) {
+  return availableFrom && availableFrom > getDateString() ? formatDate(availableFrom) : "Now";
+}
+
+/** "Java · 9 yrs · H1B". */
+export function formatCandidateSummary({ skills, experienceYears, visa }) {
+  return joinParts(skills[0], formatExperience(experienceYears), VISA_LABELS[visa]);
+}
+
+/** Returns the { label, tone } of the status. "On bench" includes the number of days. */
+export function describeCandidateStatus({ status, benchSince }) {
+  const { label, tone } = CANDIDATE_STATUSES[status];
+  const dayCount =
+    status === "on_bench" && benchSince ? countDaysBetween(benchSince, getDateString()) : 0;
+  return { label: joinParts(label, dayCount > 0 && `${dayCount}d`), tone };
+}

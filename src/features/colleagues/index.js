@@ -1,0 +1,2 @@
+export { ColleagueField } from "./components/ColleagueField";
+export { useColleague, useColleagueOptions, useColleagues } from "./hooks/useColleagues";

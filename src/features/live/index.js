@@ -1,0 +1,2 @@
+export { LiveBadge } from "./components/LiveBadge";
+export { LiveUpdatesProvider } from "./components/LiveUpdatesProvider";

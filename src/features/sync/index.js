@@ -1,0 +1,3 @@
+export { RecordStatusBadge } from "./components/RecordStatusBadge";
+export { useRecord, useRecordList } from "./hooks/useRecords";
+export { useRecordWriter } from "./hooks/useRecordWriter";

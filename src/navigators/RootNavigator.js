@@ -1,0 +1,33 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+
+import { useTheme } from "../assets/theme";
+import { ConfirmationProvider } from "../components";
+import { useSessionState } from "../features/session";
+import { navigationRef } from "../helpers/navigationRef";
+import { SignedInStack } from "./SignedInStack";
+import { SignedOutStack } from "./SignedOutStack";
+
+export function RootNavigator() {
+  const { isRestored, user } = useSessionState();
+  const { colors, isDark } = useTheme();
+  if (!isRestored) return null;
+
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.background, card: colors.surface },
+  };
+  return (
+    // The key discards every screen and sheet when the user or their role changes.
+    <NavigationContainer
+      key={`${user?.id}:${user?.role}`}
+      ref={navigationRef}
+      theme={navigationTheme}
+    >
+      <BottomSheetModalProvider>
+        <ConfirmationProvider>{user ? <SignedInStack /> : <SignedOutStack />}</ConfirmationProvider>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,77 @@
+import {
+  AddButton,
+  EmptyState,
+  NoMatchState,
+  PagedList,
+  Screen,
+  useFilters,
+} from "../../components";
+import {
+  CandidateCard,
+  CandidateFilters,
+  useCandidateCount,
+  useCandidateList,
+} from "../../features/candidates";
+import { useCurrentUser } from "../../features/session";
+
+const SCOPE_BY_ROLE = { admin: "in your company", support: "that you support" };
+
+function NoCandidatesState({ onAdd }) {
+  if (!onAdd) {
+    return (
+      <EmptyState
+        icon="people"
+        title="No candidates yet"
+        message="They show up here when a recruiter names you as their support person."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="people"
+      title="No candidates yet – add your first"
+      message="Consultants you market show up here, with every submission and interview."
+      action={{ label: "Add candidate", icon: "add", onPress: onAdd }}
+    />
+  );
+}
+
+export function CandidatesScreen({ navigation, route }) {
+  const { role } = useCurrentUser();
+  const { filters, hasFilters, resetKey, updateFilters, clearFilters } = useFilters(route.params);
+  const query = useCandidateList(filters);
+  const count = useCandidateCount();
+  const openForm = role === "support" ? undefined : () => navigation.navigate("CandidateForm");
+  const hasNoCandidates = query.isSuccess && query.rows.length === 0 && !hasFilters;
+  const scope = SCOPE_BY_ROLE[role] ?? "assigned to you";
+
+  return (
+    <Screen
+      title="Candidates"
+      subtitle={count > 0 && `${count.toLocaleString("en-US")} ${scope}`}
+      action={openForm && <AddButton label="New candidate" onPress={openForm} />}
+    >
+      <PagedList
+        query={query}
+        header={
+          !hasNoCandidates && (
+            <CandidateFilters key={resetKey} filters={filters} onChange={updateFilters} />
+          )
+        }
+        renderRow={(candidate) => (
+          <CandidateCard
+            candidate={candidate}
+            onPress={() => navigation.navigate("CandidateDetail", { candidateId: candidate.id })}
+          />
+        )}
+        emptyState={
+          hasFilters ? (
+            <NoMatchState onClear={clearFilters} />
+          ) : (
+            <NoCandidatesState onAdd={openForm} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
