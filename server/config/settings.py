@@ -44,6 +44,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "corsheaders.middleware.CorsMiddleware",
+    "simple_history.middleware.HistoryRequestMiddleware",
 ]
 ROOT_URLCONF = "config.urls"
 TIME_ZONE = "UTC"
@@ -79,7 +80,13 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 
-CELERY_BEAT_SCHEDULE: dict[str, dict[str, object]] = {}
+CELERY_BEAT_SCHEDULE = {
+    "send-due-reminders": {"task": "apps.interviews.tasks.send_due_reminders", "schedule": 60},
+    "delete-expired-imports": {
+        "task": "apps.imports.tasks.delete_expired_imports",
+        "schedule": 3600,
+    },
+}
 
 # Push
 PUSH_RELAY_URL = env.str("PUSH_RELAY_URL", default="")
@@ -90,6 +97,18 @@ DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Benchline <benchline
 
 # Files
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+FILE_UPLOAD_PERMISSIONS = 0o600
+if bucket_name := env.str("S3_BUCKET", default=""):
+    STORAGES = {
+        "default": {
+            "BACKEND": "storages.backends.s3.S3Storage",
+            "OPTIONS": {
+                "bucket_name": bucket_name,
+                "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
+                "object_parameters": {"ServerSideEncryption": "AES256"},
+            },
+        }
+    }
 
 # Accounts
 AUTH_USER_MODEL = "accounts.User"

@@ -1,0 +1,48 @@
+import "react-native-gesture-handler/jestSetup";
+
+import { notifyManager, timeoutManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
+import { Platform, ReactNativeVersion } from "react-native";
+
+jest.mock("react-native-reanimated", () => ({
+  ...require("react-native-reanimated/mock"),
+  useReducedMotion: () => true,
+}));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
+// The real component loads its font asynchronously.
+jest.mock("@expo/vector-icons/Ionicons", () => "Ionicons");
+jest.mock("expo-localization", () => ({
+  getCalendars: jest.fn(() => [{ timeZone: process.env.TZ, uses24hourClock: false }]),
+}));
+// The test renderer has no layout, so FlashList gets fixed measurements.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+// The preset reports version 1000.0.0, which sends the drawer down its deprecated code path.
+jest
+  .spyOn(Platform, "constants", "get")
+  .mockReturnValue({ ...Platform.constants, reactNativeVersion: ReactNativeVersion });
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// Query updates then run inside the act() scope of the interaction that caused them.
+notifyManager.setScheduler((callback) => Promise.resolve().then(callback));
+
+// Cache eviction timers must not keep the Jest process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
