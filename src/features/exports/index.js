@@ -1,0 +1,2 @@
+export { ExportButton } from "./components/ExportButton";
+export { useShareSpreadsheet, XLSX_MIME_TYPE } from "./hooks/useShareSpreadsheet";
