@@ -401,6 +401,115 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /rankings:
+    get:
+      operationId: rankings_retrieve
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Any day in the period.
+      - in: query
+        name: period
+        schema:
+          enum:
+          - week
+          - month
+          type: string
+          x-spec-enum-id: 1c756d8dbf92e66a
+          default: week
+          minLength: 1
+      - in: query
+        name: role
+        schema:
+          enum:
+          - bench_sales
+          - tech_recruiter
+          - support
+          - admin
+          type: string
+          x-spec-enum-id: a66040a8dced984f
+          minLength: 1
+      tags:
+      - rankings
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Rankings'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /rankings/{id}/records:
+    get:
+      operationId: rankings_records_list
+      description: 'The records that count towards a score: the caller''s own or,
+        for an admin, anyone''s.'
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Any day in the period.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - submission
+          - interview
+          - placement
+          type: string
+          x-spec-enum-id: 7712c277497dc380
+          default: submission
+          minLength: 1
+      - in: query
+        name: period
+        schema:
+          enum:
+          - week
+          - month
+          type: string
+          x-spec-enum-id: 1c756d8dbf92e66a
+          default: week
+          minLength: 1
+      tags:
+      - rankings
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedScoreRecordList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events:
     get:
       operationId: events_retrieve
@@ -961,6 +1070,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedScoreRecordList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScoreRecord'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PatchedCandidateRequest:
       type: object
       description: Base for a SyncedModel. Meta.fields must list id, updated_at and
@@ -1101,6 +1224,83 @@ components:
       - interview
       - placement
       - submission
+    RankingRow:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        submissionCount:
+          type: integer
+        interviewCount:
+          type: integer
+        placementCount:
+          type: integer
+        rank:
+          type: integer
+        userId:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        role:
+          enum:
+          - bench_sales
+          - tech_recruiter
+          - support
+          - admin
+          type: string
+          x-spec-enum-id: a66040a8dced984f
+        points:
+          type: integer
+        pointsBehind:
+          type: integer
+          nullable: true
+          description: The gap to the row above.
+        rankChange:
+          type: integer
+          nullable: true
+          description: Ranks gained since the previous period.
+      required:
+      - fullName
+      - interviewCount
+      - placementCount
+      - points
+      - pointsBehind
+      - rank
+      - rankChange
+      - role
+      - submissionCount
+      - userId
+    Rankings:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+          description: Exclusive.
+        startDate:
+          type: string
+          format: date
+          description: The first day, in company time.
+        endDate:
+          type: string
+          format: date
+          description: The last day, in company time.
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/RankingRow'
+      required:
+      - endDate
+      - endsAt
+      - rows
+      - startDate
+      - startsAt
     RefreshTokenRequest:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -1112,6 +1312,41 @@ components:
           maxLength: 1024
       required:
       - refreshToken
+    ScoreRecord:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        targetId:
+          type: string
+          format: uuid
+          description: The submission or interview that it opens.
+        candidateName:
+          type: string
+        client:
+          type: string
+        countedAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+        isBackdated:
+          type: boolean
+        isDuplicate:
+          type: boolean
+      required:
+      - candidateName
+      - client
+      - countedAt
+      - createdAt
+      - id
+      - isBackdated
+      - isDuplicate
+      - targetId
     Session:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.reports.views.rankings import RankingsView, ScoreRecordsView
+
+urlpatterns = [
+    path("rankings", RankingsView.as_view()),
+    path("rankings/<uuid:pk>/records", ScoreRecordsView.as_view()),
+]
