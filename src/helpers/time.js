@@ -2,21 +2,63 @@
 // An instant is an ISO 8601 string or a Date, a date is YYYY-MM-DD, and a wall time is HH:mm.
 // A `timeZone` parameter defaults to the device's zone.
 import dayjs from "dayjs";
-import timezone from "dayjs/plugin/timezone";
 import utc from "dayjs/plugin/utc";
 import { getCalendars } from "expo-localization";
 
 dayjs.extend(utc);
-dayjs.extend(timezone);
 
 const DATE_FORMAT = "YYYY-MM-DD";
+const DAY_MS = 86_400_000;
+const DEVICE_CALENDAR_MAX_AGE_MS = 2000;
+
+const formattersByTimeZone = new Map();
+let deviceCalendar = { readAt: -Infinity };
+
+/** Caches getCalendars(), a synchronous native call, so that a list row does not repeat it. */
+function getDeviceCalendar() {
+  const now = Date.now();
+  if (Math.abs(now - deviceCalendar.readAt) >= DEVICE_CALENDAR_MAX_AGE_MS) {
+    deviceCalendar = { ...getCalendars()[0], readAt: now };
+  }
+  return deviceCalendar;
+}
 
 export function getDeviceTimeZone() {
-  return getCalendars()[0].timeZone;
+  return getDeviceCalendar().timeZone;
+}
+
+function getZoneFormatter(timeZone) {
+  if (!formattersByTimeZone.has(timeZone)) {
+    const formatter = new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      hour12: false,
+      year: "numeric",
+      month: "2-digit",
+      day: "2-digit",
+      hour: "2-digit",
+      minute: "2-digit",
+    });
+    formattersByTimeZone.set(timeZone, formatter);
+  }
+  return formattersByTimeZone.get(timeZone);
+}
+
+/**
+ * Returns the wall time of `timestamp` in `timeZone`, to the minute, as a UTC timestamp.
+ *
+ * dayjs's timezone plugin is wrong on iOS for zones named like GMT+5:30: Hermes's formatToParts
+ * labels the digits of that name as time fields. format() without a zone name is not affected.
+ */
+function getWallTimestamp(timestamp, timeZone) {
+  const text = getZoneFormatter(timeZone).format(timestamp);
+  const [month, day, year, hour, minute] = text.match(/\d+/g).map(Number);
+  // With hour12 false, some engines write midnight as hour 24.
+  return Date.UTC(year, month - 1, day, hour % 24, minute);
 }
 
 function convertToZone(instant, timeZone) {
-  return timeZone ? dayjs(instant).tz(timeZone) : dayjs(instant);
+  if (!timeZone) return dayjs(instant);
+  return dayjs.utc(getWallTimestamp(dayjs(instant).valueOf(), timeZone));
 }
 
 export function getDateString(instant = new Date(), timeZone = undefined) {
@@ -27,11 +69,17 @@ export function getWallTime(instant = new Date(), timeZone = undefined) {
   return convertToZone(instant, timeZone).format("HH:mm");
 }
 
-/** Returns the instant of `wallTime` on `date`, or null when a clock change skips that time. */
-export function createInstant(date, wallTime, timeZone = undefined) {
-  const text = `${date}T${wallTime}`;
-  const instant = (timeZone ? dayjs.tz(text, timeZone) : dayjs(text)).toISOString();
-  return getWallTime(instant, timeZone) === wallTime ? instant : null;
+/**
+ * Returns the instant of `wallTime` on `date`: null when a clock change skips that time, and the
+ * earlier instant when a clock change repeats it.
+ */
+export function createInstant(date, wallTime, timeZone = getDeviceTimeZone()) {
+  const wallTimestamp = dayjs.utc(`${date}T${wallTime}`).valueOf();
+  // The UTC offsets of a day before and a day after are the only ones that can apply.
+  const timestamp = [wallTimestamp - DAY_MS, wallTimestamp + DAY_MS]
+    .map((sample) => wallTimestamp - (getWallTimestamp(sample, timeZone) - sample))
+    .find((estimate) => getWallTimestamp(estimate, timeZone) === wallTimestamp);
+  return timestamp === undefined ? null : new Date(timestamp).toISOString();
 }
 
 export function addDays(date, dayCount) {
@@ -97,7 +145,7 @@ export function formatDayHeading(date, today = getDateString()) {
 }
 
 export function isClock24Hour() {
-  return Boolean(getCalendars()[0].uses24hourClock);
+  return Boolean(getDeviceCalendar().uses24hourClock);
 }
 
 /** Formats HH:mm or HH:mm:ss in the device's 12- or 24-hour style. */
