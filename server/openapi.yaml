@@ -381,6 +381,160 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /home:
+    get:
+      operationId: home_retrieve
+      description: Everything that the caller's Home shows. A field for another role
+        is absent.
+      tags:
+      - home
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Home'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /insights:
+    get:
+      operationId: insights_retrieve
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Any day in the period.
+      - in: query
+        name: period
+        schema:
+          enum:
+          - week
+          - month
+          - quarter
+          type: string
+          x-spec-enum-id: 2e84f8ad07dc6514
+          default: week
+          minLength: 1
+      tags:
+      - insights
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TeamInsights'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /insights/{id}:
+    get:
+      operationId: insights_person_retrieve
+      description: The caller's own figures or, for an admin, anyone's.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Any day in the period.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: period
+        schema:
+          enum:
+          - week
+          - month
+          - quarter
+          type: string
+          x-spec-enum-id: 2e84f8ad07dc6514
+          default: week
+          minLength: 1
+      tags:
+      - insights
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PersonInsights'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /insights/breakdown:
+    get:
+      operationId: insights_breakdown_retrieve
+      description: The vendors or clients with the most submissions in the period.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Any day in the period.
+      - in: query
+        name: group
+        schema:
+          enum:
+          - vendor
+          - client
+          type: string
+          x-spec-enum-id: 4b0506cbaa4a3ab8
+          default: vendor
+          minLength: 1
+      - in: query
+        name: period
+        schema:
+          enum:
+          - week
+          - month
+          - quarter
+          type: string
+          x-spec-enum-id: 2e84f8ad07dc6514
+          default: week
+          minLength: 1
+      tags:
+      - insights
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Breakdown'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: me_retrieve
@@ -529,6 +683,32 @@ paths:
                 type: string
 components:
   schemas:
+    ActivityCounts:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        submissionCount:
+          type: integer
+        interviewCount:
+          type: integer
+        placementCount:
+          type: integer
+      required:
+      - interviewCount
+      - placementCount
+      - submissionCount
+    Breakdown:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/GroupFunnel'
+      required:
+      - groups
     Candidate:
       type: object
       description: Base for a SyncedModel. Meta.fields must list id, updated_at and
@@ -965,6 +1145,39 @@ components:
       required:
       - code
       - detail
+    Funnel:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        submittedCount:
+          type: integer
+        interviewedCount:
+          type: integer
+        placedCount:
+          type: integer
+      required:
+      - interviewedCount
+      - placedCount
+      - submittedCount
+    GroupFunnel:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        submittedCount:
+          type: integer
+        interviewedCount:
+          type: integer
+        placedCount:
+          type: integer
+        name:
+          type: string
+      required:
+      - interviewedCount
+      - name
+      - placedCount
+      - submittedCount
     Health:
       type: object
       properties:
@@ -972,6 +1185,29 @@ components:
           type: string
       required:
       - status
+    Home:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        companyDate:
+          type: string
+          format: date
+          description: Today, in company time.
+        teamToday:
+          allOf:
+          - $ref: '#/components/schemas/ActivityCounts'
+          description: For admins.
+        weeklySubmissionCount:
+          type: integer
+        weeklySubmissionTarget:
+          type: integer
+        weeklyRanking:
+          $ref: '#/components/schemas/RankingRow'
+        weeklyTrend:
+          $ref: '#/components/schemas/Trend'
+      required:
+      - companyDate
     LoginRequest:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -1203,6 +1439,101 @@ components:
           type: string
           format: uuid
           writeOnly: true
+    PersonInsights:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+          description: Exclusive.
+        startDate:
+          type: string
+          format: date
+          description: The first day, in company time.
+        endDate:
+          type: string
+          format: date
+          description: The last day, in company time.
+        submissionCount:
+          type: integer
+        interviewCount:
+          type: integer
+        placementCount:
+          type: integer
+        targetToDate:
+          type: integer
+          description: The target through the end of today.
+        pace:
+          enum:
+          - ahead
+          - on_pace
+          - behind
+          - null
+          type: string
+          x-spec-enum-id: 12a83c140f4574d5
+          nullable: true
+        periodTarget:
+          type: integer
+        trend:
+          $ref: '#/components/schemas/Trend'
+        trendTarget:
+          type: number
+          format: double
+          description: The target for one bucket of the trend.
+        funnel:
+          $ref: '#/components/schemas/Funnel'
+        user:
+          $ref: '#/components/schemas/Colleague'
+      required:
+      - endDate
+      - endsAt
+      - funnel
+      - interviewCount
+      - pace
+      - periodTarget
+      - placementCount
+      - startDate
+      - startsAt
+      - submissionCount
+      - targetToDate
+      - trend
+      - trendTarget
+      - user
+    PersonPace:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        submissionCount:
+          type: integer
+        targetToDate:
+          type: integer
+          description: The target through the end of today.
+        pace:
+          enum:
+          - ahead
+          - on_pace
+          - behind
+          - null
+          type: string
+          x-spec-enum-id: 12a83c140f4574d5
+          nullable: true
+        userId:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+      required:
+      - fullName
+      - pace
+      - submissionCount
+      - targetToDate
+      - userId
     PointWeights:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -1374,6 +1705,73 @@ components:
             type: string
       required:
       - skills
+    TeamInsights:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+          description: Exclusive.
+        startDate:
+          type: string
+          format: date
+          description: The first day, in company time.
+        endDate:
+          type: string
+          format: date
+          description: The last day, in company time.
+        submissionCount:
+          type: integer
+        interviewCount:
+          type: integer
+        placementCount:
+          type: integer
+        targetToDate:
+          type: integer
+          description: The target through the end of today.
+        pace:
+          enum:
+          - ahead
+          - on_pace
+          - behind
+          - null
+          type: string
+          x-spec-enum-id: 12a83c140f4574d5
+          nullable: true
+        periodTarget:
+          type: integer
+        trend:
+          $ref: '#/components/schemas/Trend'
+        trendTarget:
+          type: number
+          format: double
+          description: The target for one bucket of the trend.
+        funnel:
+          $ref: '#/components/schemas/Funnel'
+        people:
+          type: array
+          items:
+            $ref: '#/components/schemas/PersonPace'
+      required:
+      - endDate
+      - endsAt
+      - funnel
+      - interviewCount
+      - pace
+      - people
+      - periodTarget
+      - placementCount
+      - startDate
+      - startsAt
+      - submissionCount
+      - targetToDate
+      - trend
+      - trendTarget
     TokenPair:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -1387,6 +1785,44 @@ components:
       required:
       - accessToken
       - refreshToken
+    Trend:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        kind:
+          enum:
+          - submission
+          - interview
+          type: string
+          x-spec-enum-id: 929a86506204d4f5
+        interval:
+          enum:
+          - day
+          - week
+          type: string
+          x-spec-enum-id: 3adeccb8e433d898
+        buckets:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrendBucket'
+      required:
+      - buckets
+      - interval
+      - kind
+    TrendBucket:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        startDate:
+          type: string
+          format: date
+        count:
+          type: integer
+      required:
+      - count
+      - startDate
   securitySchemes:
     jwtAuth:
       type: http

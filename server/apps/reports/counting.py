@@ -18,6 +18,7 @@ UNCOUNTED_OUTCOMES = (InterviewOutcome.CANCELLED, InterviewOutcome.RESCHEDULED)
 class Activity:
     """A kind of record that counts at `time_field`, once for each user in `user_fields`."""
 
+    kind: str
     rows: QuerySet
     time_field: str
     user_fields: tuple[str, ...] = ("user_id",)
@@ -55,13 +56,14 @@ class Activity:
         return [counts.get(number, 0) for number in range(1, len(periods) + 1)]
 
 
-SUBMISSIONS = Activity(Submission.objects.all(), "submitted_at")
+SUBMISSIONS = Activity("submission", Submission.objects.all(), "submitted_at")
 INTERVIEWS = Activity(
+    "interview",
     Interview.objects.exclude(outcome__in=UNCOUNTED_OUTCOMES),
     "starts_at",
     user_fields=("user_id", "support_user_id"),
 )
-PLACEMENTS = Activity(Placement.objects.all(), "created_at")
+PLACEMENTS = Activity("placement", Placement.objects.all(), "created_at")
 
 
 @dataclass(frozen=True)

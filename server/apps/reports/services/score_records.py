@@ -10,7 +10,7 @@ from apps.reports.counting import INTERVIEWS, PLACEMENTS, SUBMISSIONS
 
 BACKDATING_THRESHOLD = timedelta(hours=24)
 
-ACTIVITIES_BY_KIND = {"submission": SUBMISSIONS, "interview": INTERVIEWS, "placement": PLACEMENTS}
+ACTIVITIES_BY_KIND = {activity.kind: activity for activity in (SUBMISSIONS, INTERVIEWS, PLACEMENTS)}
 
 
 def list_score_records(user: User, period: Period, kind: str) -> QuerySet:

@@ -3,7 +3,6 @@ import pytest
 from apps.accounts.tests.factories import UserFactory
 from apps.interviews.tests.factories import InterviewFactory
 from apps.submissions.tests.factories import PlacementFactory, SubmissionFactory
-from tests.rows import update_row
 
 PREVIOUS_WEEK = "2027-03-10T17:00Z"
 
@@ -35,7 +34,8 @@ def test_points_use_the_default_weights(recruiter, recruiter_client):
 
 
 def test_points_use_the_company_weights(company, recruiter, recruiter_client):
-    update_row(company, point_weights={"submission": 2, "interview": 5, "placement": 20})
+    company.point_weights = {"submission": 2, "interview": 5, "placement": 20}
+    company.save()
     InterviewFactory(user=recruiter)
     PlacementFactory(user=recruiter)
 

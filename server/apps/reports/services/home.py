@@ -1,0 +1,35 @@
+from typing import Any
+
+from apps.accounts.models import User
+from apps.companies.periods import get_company_date, get_period_bounds
+from apps.reports.counting import count_activity
+from apps.reports.services.rankings import rank_users
+from apps.reports.services.trend import count_trend
+
+
+def get_activity_home(user: User) -> dict[str, Any]:
+    company = user.company
+    today = get_company_date(company)
+    if user.is_admin:
+        team_today = count_activity(get_period_bounds(company, "day", today))
+        return {"company_date": today, "team_today": team_today}
+
+    week = get_period_bounds(company, "week", today)
+    own_row = next(row for row in rank_users(company, week) if row.user_id == user.id)
+    return {
+        "company_date": today,
+        "weekly_submission_count": own_row.submission_count,
+        "weekly_submission_target": user.weekly_submission_target,
+        "weekly_ranking": own_row,
+        "weekly_trend": count_trend(company, "week", week, user),
+    }
+
+
+SECTION_LOADERS = [get_activity_home]
+
+
+def get_home(user: User) -> dict[str, Any]:
+    home: dict[str, Any] = {}
+    for load_section in SECTION_LOADERS:
+        home |= load_section(user)
+    return home
