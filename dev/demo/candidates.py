@@ -1,8 +1,11 @@
 from datetime import timedelta
 from itertools import product
 
+from simple_history.utils import bulk_create_with_history
+
 from apps.accounts.models import Role, User
 from apps.candidates.models import BENCH_STATUSES, Candidate, CandidateStatus, RateTerms, Visa
+from demo.resumes import build_resume
 from demo.teams import HISTORY_DAY_COUNT, DemoCompany
 
 CANDIDATES_PER_RECRUITER = 14
@@ -93,8 +96,21 @@ def build_candidate(demo: DemoCompany, owner: User, full_name: str) -> Candidate
 def load_rows(demo: DemoCompany) -> None:
     full_names = [" ".join(parts) for parts in product(FIRST_NAMES, LAST_NAMES)]
     demo.random.shuffle(full_names)
-    Candidate.objects.bulk_create(
+    candidates = [
         build_candidate(demo, owner, full_names.pop())
         for owner in demo.list_recruiters()
         for _ in range(CANDIDATES_PER_RECRUITER)
-    )
+    ]
+    for candidate in candidates:
+        candidate._history_user = candidate.owner
+        candidate._history_date = candidate.created_at
+    bulk_create_with_history(candidates, Candidate)
+
+    for candidate in candidates[:CANDIDATES_PER_RECRUITER]:
+        candidate._history_date = demo.now - timedelta(days=demo.random.uniform(2, 30))
+        resume = build_resume(candidate)
+        candidate.resume_file = resume
+        candidate.resume_name = resume.name
+        candidate.resume_size_bytes = resume.size
+        candidate.rate += 2
+        candidate.save()

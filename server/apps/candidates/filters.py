@@ -3,7 +3,8 @@ from django.db.models.functions import Concat
 from django_filters import rest_framework as filters
 
 from apps.accounts.models import User
-from apps.candidates.models import CandidateStatus, Visa
+from apps.candidates.models import CandidateQuerySet, CandidateStatus, Visa
+from apps.companies.periods import get_company_date
 from apps.core.filters import ApiFilterSet, VisibleRowFilter
 from apps.core.models import MAX_TEXT_LENGTH
 
@@ -23,6 +24,17 @@ class CandidateFilterSet(ApiFilterSet):
     status = filters.MultipleChoiceFilter(choices=CandidateStatus.choices, distinct=False)
     visa = filters.MultipleChoiceFilter(choices=Visa.choices, distinct=False)
     owner_id = VisibleRowFilter(User)
+    is_idle = filters.BooleanFilter(method="filter_idle")
+    visa_expires_soon = filters.BooleanFilter(method="filter_visa_expiring")
+
+    def filter_idle(self, candidates: CandidateQuerySet, name: str, is_enabled: bool) -> QuerySet:
+        return candidates.filter_idle() if is_enabled else candidates
+
+    def filter_visa_expiring(
+        self, candidates: CandidateQuerySet, name: str, is_enabled: bool
+    ) -> QuerySet:
+        today = get_company_date(self.request.user.company)
+        return candidates.filter_visa_expiring(today) if is_enabled else candidates
 
     def filter_by_search(self, candidates: QuerySet, name: str, search: str) -> QuerySet:
         candidates = candidates.alias(skill_lines=SKILL_LINES)

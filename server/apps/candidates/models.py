@@ -1,14 +1,21 @@
+from datetime import date, timedelta
 from decimal import Decimal
 from typing import Self
+from uuid import uuid4
 
+from django.apps import apps
 from django.contrib.postgres.fields import ArrayField
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
+from django.utils import timezone
 
 from apps.accounts.models import User
+from apps.core.history import IsolatedHistoricalRecords
 from apps.core.models import MAX_LONG_TEXT_LENGTH, MAX_TEXT_LENGTH, SyncedModel
 
 MAX_SKILL_COUNT = 15
+IDLE_PERIOD = timedelta(days=7)
+VISA_EXPIRY_NOTICE_PERIOD = timedelta(days=90)
 RATE_VALIDATORS = [MinValueValidator(Decimal(0)), MaxValueValidator(Decimal(500))]
 
 
@@ -56,12 +63,31 @@ class CandidateQuerySet(models.QuerySet["Candidate"]):
             return candidates.filter(models.Q(support_user=user) | models.Q(id__in=interviewed_ids))
         return candidates.filter(owner=user)
 
+    def filter_idle(self) -> Self:
+        recent_submissions = apps.get_model("submissions.Submission").objects.filter(
+            candidate=models.OuterRef("pk"), submitted_at__gte=timezone.now() - IDLE_PERIOD
+        )
+        return self.filter(~models.Exists(recent_submissions), status__in=BENCH_STATUSES)
+
+    def filter_visa_expiring(self, today: date) -> Self:
+        """Select active candidates whose visa has expired or expires within the notice period."""
+        expiring = self.filter(visa_expires_on__lte=today + VISA_EXPIRY_NOTICE_PERIOD)
+        return expiring.exclude(status=CandidateStatus.INACTIVE)
+
+
+def build_resume_path(candidate: "Candidate", uploaded_name: str) -> str:
+    return f"resumes/{candidate.company_id}/{uuid4()}"
+
 
 class Candidate(SyncedModel):
     owner = models.ForeignKey(User, models.PROTECT, related_name="candidates", db_index=False)
     support_user = models.ForeignKey(
         User, models.PROTECT, null=True, blank=True, related_name="supported_candidates"
     )
+    assigned_by = models.ForeignKey(
+        User, models.PROTECT, null=True, editable=False, related_name="+", db_index=False
+    )
+    assigned_at = models.DateTimeField(null=True, editable=False)
     full_name = models.CharField(max_length=MAX_TEXT_LENGTH)
     job_title = models.CharField(max_length=MAX_TEXT_LENGTH, blank=True)
     email = models.EmailField(blank=True)
@@ -93,14 +119,35 @@ class Candidate(SyncedModel):
     # The updated_at of the write that linked the status, or null when a user set the status.
     status_linked_at = models.DateTimeField(null=True, editable=False)
     notes = models.TextField(max_length=MAX_LONG_TEXT_LENGTH, blank=True)
+    resume_file = models.FileField(upload_to=build_resume_path, blank=True, editable=False)
+    resume_name = models.CharField(max_length=255, blank=True)
+    resume_size_bytes = models.PositiveIntegerField(null=True, editable=False)
     deleted_at = models.DateTimeField(null=True, editable=False)
 
     objects = CandidateQuerySet.as_manager()
+    history = IsolatedHistoricalRecords(
+        excluded_fields=[
+            "assigned_by",
+            "assigned_at",
+            "bench_status",
+            "status_linked_at",
+            "resume_size_bytes",
+            "created_at",
+            "updated_at",
+        ],
+        no_db_index=["owner", "support_user"],
+    )
 
     class Meta(SyncedModel.Meta):
         indexes = [
             models.Index(name="candidate_list", fields=["company", "created_at", "id"]),
             models.Index(name="candidate_owner", fields=["company", "owner", "created_at", "id"]),
+            models.Index(
+                name="candidate_assignment",
+                fields=["company", "assigned_at", "id"],
+                condition=models.Q(assigned_at__isnull=False),
+            ),
+            models.Index(name="candidate_visa_expiry", fields=["company", "visa_expires_on"]),
         ]
         constraints = [
             *SyncedModel.Meta.constraints,

@@ -4,11 +4,42 @@ from apps.accounts.models import Role, User
 from apps.accounts.serializers.base import get_caller_role
 from apps.accounts.validators import validate_record_owner, validate_support_user
 from apps.candidates.models import MAX_SKILL_COUNT, Candidate
+from apps.candidates.services.resumes import get_resume_format, validate_resume
 from apps.core.fields import VisibleRowField
 from apps.core.models import MAX_TEXT_LENGTH
 from apps.core.serializers import ApiSerializer, SyncedModelSerializer
 
-FIELDS_HIDDEN_FROM_SUPPORT = ("rate", "rateTerms", "notes")
+FIELDS_HIDDEN_FROM_SUPPORT = ("rate", "rateTerms", "notes", "resume")
+
+
+class ResumeSerializer(ApiSerializer):
+    name = serializers.CharField(source="resume_name")
+    size_bytes = serializers.IntegerField(source="resume_size_bytes")
+    mime_type = serializers.SerializerMethodField()
+
+    def get_attribute(self, instance: Candidate) -> Candidate | None:
+        return instance if instance.resume_name else None
+
+    def get_mime_type(self, candidate: Candidate) -> str:
+        return get_resume_format(candidate.resume_name).mime_type
+
+
+class ResumeUploadSerializer(ApiSerializer):
+    file = serializers.FileField(validators=[validate_resume])
+
+
+class FieldChangeSerializer(ApiSerializer):
+    field = serializers.CharField()
+    old_value = serializers.JSONField(allow_null=True)
+    new_value = serializers.JSONField(allow_null=True)
+
+
+class TimelineEntrySerializer(ApiSerializer):
+    id = serializers.UUIDField()
+    changed_at = serializers.DateTimeField()
+    user_name = serializers.CharField(allow_null=True)
+    is_creation = serializers.BooleanField()
+    changes = FieldChangeSerializer(many=True)
 
 
 class CandidateSerializer(SyncedModelSerializer[Candidate]):
@@ -28,6 +59,9 @@ class CandidateSerializer(SyncedModelSerializer[Candidate]):
         min_length=1,
         max_length=MAX_SKILL_COUNT,
     )
+    resume = ResumeSerializer(read_only=True, allow_null=True)
+
+    role_dependent_fields = FIELDS_HIDDEN_FROM_SUPPORT
 
     class Meta:
         model = Candidate
@@ -53,6 +87,7 @@ class CandidateSerializer(SyncedModelSerializer[Candidate]):
             "bench_since",
             "status",
             "notes",
+            "resume",
             "created_at",
             "updated_at",
             "write_id",

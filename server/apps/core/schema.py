@@ -20,6 +20,17 @@ ERROR_SERIALIZER = inline_serializer(
 class ErrorDocumentingSchema(AutoSchema):
     """Adds the shared error body to every operation, and the replay response to creates."""
 
+    def resolve_serializer(self, serializer: Any, *args: Any, **kwargs: Any) -> Any:
+        """Mark a serializer's `role_dependent_fields` as optional, also when they are read-only."""
+        component = super().resolve_serializer(serializer, *args, **kwargs)
+        optional_names = getattr(serializer, "role_dependent_fields", ())
+        if optional_names and "required" in component.schema:
+            required_names = component.schema["required"]
+            component.schema["required"] = [
+                name for name in required_names if name not in optional_names
+            ]
+        return component
+
     def get_operation(self, *args: Any, **kwargs: Any) -> Any:
         operation = super().get_operation(*args, **kwargs)
         if operation is None:

@@ -8,4 +8,8 @@ PERMISSIONS = {
     "GET /candidates/{id}": ALL_ROLES,
     "PATCH /candidates/{id}": RECRUITERS_AND_ADMIN,
     "DELETE /candidates/{id}": RECRUITERS_AND_ADMIN,
+    "GET /candidates/{id}/timeline": RECRUITERS_AND_ADMIN,
+    "GET /candidates/{id}/resume": RECRUITERS_AND_ADMIN,
+    "POST /candidates/{id}/resume": RECRUITERS_AND_ADMIN,
+    "DELETE /candidates/{id}/resume": RECRUITERS_AND_ADMIN,
 }
