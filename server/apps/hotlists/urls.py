@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from apps.core.routers import create_router
+from apps.hotlists.views import HotlistViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("hotlists", HotlistViewSet)
+
+urlpatterns = router.urls
