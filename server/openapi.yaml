@@ -113,6 +113,10 @@ paths:
         schema:
           type: string
       - in: query
+        name: isIdle
+        schema:
+          type: boolean
+      - in: query
         name: ownerId
         schema:
           type: string
@@ -164,6 +168,10 @@ paths:
             - other
         explode: true
         style: form
+      - in: query
+        name: visaExpiresSoon
+        schema:
+          type: boolean
       tags:
       - candidates
       security:
@@ -292,6 +300,120 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /candidates/{id}/resume:
+    get:
+      operationId: candidates_resume_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - candidates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/*:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: candidates_resume_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - candidates
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ResumeUploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Resume'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: candidates_resume_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - candidates
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /candidates/{id}/timeline:
+    get:
+      operationId: candidates_timeline_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - candidates
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTimelineEntryList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /candidates/count:
     get:
       operationId: candidates_count_retrieve
@@ -396,6 +518,172 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Home'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /hotlists:
+    get:
+      operationId: hotlists_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - hotlists
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedHotlistList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: hotlists_create
+      tags:
+      - hotlists
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HotlistRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Hotlist'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Hotlist'
+          description: The stored row, on a replay.
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /hotlists/{id}:
+    get:
+      operationId: hotlists_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - hotlists
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Hotlist'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: hotlists_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - hotlists
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedHotlistRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Hotlist'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: hotlists_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - hotlists
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /hotlists/{id}/candidates:
+    get:
+      operationId: hotlists_candidates_retrieve
+      description: The hotlist's candidates that the caller may still see, in its
+        order, as one page.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - hotlists
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HotlistCandidates'
           description: ''
         4XX:
           description: A refusal.
@@ -822,6 +1110,11 @@ components:
         notes:
           type: string
           maxLength: 4000
+        resume:
+          allOf:
+          - $ref: '#/components/schemas/Resume'
+          readOnly: true
+          nullable: true
         createdAt:
           type: string
           format: date-time
@@ -1145,6 +1438,21 @@ components:
       required:
       - code
       - detail
+    FieldChange:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        field:
+          type: string
+        oldValue:
+          nullable: true
+        newValue:
+          nullable: true
+      required:
+      - field
+      - newValue
+      - oldValue
     Funnel:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -1208,6 +1516,88 @@ components:
           $ref: '#/components/schemas/Trend'
       required:
       - companyDate
+    Hotlist:
+      type: object
+      description: Base for a SyncedModel. Meta.fields must list id, updated_at and
+        write_id.
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        candidateIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - candidateIds
+      - companyId
+      - createdAt
+      - name
+      - userId
+    HotlistCandidates:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Candidate'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    HotlistRequest:
+      type: object
+      description: Base for a SyncedModel. Meta.fields must list id, updated_at and
+        write_id.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        candidateIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        updatedAt:
+          type: string
+          format: date-time
+        writeId:
+          type: string
+          format: uuid
+          writeOnly: true
+      required:
+      - candidateIds
+      - name
     LoginRequest:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -1306,6 +1696,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedHotlistList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Hotlist'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedScoreRecordList:
       type: object
       required:
@@ -1316,6 +1720,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ScoreRecord'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedTimelineEntryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimelineEntry'
         next:
           type: string
           format: uri
@@ -1432,6 +1850,31 @@ components:
         notes:
           type: string
           maxLength: 4000
+        updatedAt:
+          type: string
+          format: date-time
+        writeId:
+          type: string
+          format: uuid
+          writeOnly: true
+    PatchedHotlistRequest:
+      type: object
+      description: Base for a SyncedModel. Meta.fields must list id, updated_at and
+        write_id.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        candidateIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
         updatedAt:
           type: string
           format: date-time
@@ -1643,6 +2086,45 @@ components:
           maxLength: 1024
       required:
       - refreshToken
+    Resume:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        name:
+          type: string
+        sizeBytes:
+          type: integer
+        mimeType:
+          type: string
+          readOnly: true
+      required:
+      - mimeType
+      - name
+      - sizeBytes
+    ResumeRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        name:
+          type: string
+          minLength: 1
+        sizeBytes:
+          type: integer
+      required:
+      - name
+      - sizeBytes
+    ResumeUploadRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     ScoreRecord:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -1772,6 +2254,32 @@ components:
       - targetToDate
       - trend
       - trendTarget
+    TimelineEntry:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        changedAt:
+          type: string
+          format: date-time
+        userName:
+          type: string
+          nullable: true
+        isCreation:
+          type: boolean
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/FieldChange'
+      required:
+      - changedAt
+      - changes
+      - id
+      - isCreation
+      - userName
     TokenPair:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`

@@ -2,6 +2,8 @@ import { expect } from "@playwright/test";
 
 import { expectAccessibleScreen, saveScreenshots } from "./screenChecks";
 
+const DRAG_STEP_COUNT = 30;
+
 /** Operates the app in one page, which acts as one phone. */
 export class AppDriver {
   constructor(page) {
@@ -40,6 +42,24 @@ export class AppDriver {
     await this.fillField("Picker value", value);
     await this.pressControl("Done");
     await this.waitForDialogsToClose();
+  }
+
+  /** Drags from the centre of `locator`. A mouse drag would also press the element. */
+  async dragWithTouch(locator, { x: distanceX = 0, y: distanceY = 0 }) {
+    await locator.hover();
+    const { x, y, width, height } = await locator.boundingBox();
+    const session = await this.page.context().newCDPSession(this.page);
+    for (let step = 0; step <= DRAG_STEP_COUNT; step += 1) {
+      const progress = step / DRAG_STEP_COUNT;
+      await session.send("Input.dispatchTouchEvent", {
+        type: step === 0 ? "touchStart" : "touchMove",
+        touchPoints: [
+          { x: x + width / 2 + distanceX * progress, y: y + height / 2 + distanceY * progress },
+        ],
+      });
+      await this.page.evaluate(() => new Promise(requestAnimationFrame));
+    }
+    await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   }
 
   waitForDialogsToClose() {

@@ -16,9 +16,10 @@ export function useContentPadding() {
   };
 }
 
-export function ScrollContent({ onRefresh, children }) {
+export function ScrollContent({ ref, onRefresh, children }) {
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[styles.content, useContentPadding()]}

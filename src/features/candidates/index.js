@@ -1,16 +1,26 @@
 export { CandidateCard } from "./components/CandidateCard";
+export { CandidateContactButtons } from "./components/CandidateContactButtons";
+export { CandidateDetails } from "./components/CandidateDetails";
 export { CandidateField } from "./components/CandidateField";
 export { CandidateFilters } from "./components/CandidateFilters";
 export { CandidateFormFields } from "./components/CandidateFormFields";
 export { CandidateProfileCard } from "./components/CandidateProfileCard";
+export { ResumeSection } from "./components/ResumeSection";
 export { SkillsField } from "./components/SkillsField";
-export { useCandidate, useCandidateCount, useCandidateList } from "./hooks/useCandidateQueries";
+export { TimelineCard } from "./components/TimelineCard";
+export {
+  useCandidate,
+  useCandidateCount,
+  useCandidateList,
+  useCandidateTimeline,
+} from "./hooks/useCandidateQueries";
 export { useDeleteCandidate, useSaveCandidate } from "./hooks/useCandidateWrites";
 export { getCandidateFormValues } from "./lib/candidateForm";
 export {
   CANDIDATE_STATUSES,
   formatCandidateSummary,
   formatExperience,
+  isAvailableNow,
   RATE_TERMS_LABELS,
   VISA_LABELS,
 } from "./lib/candidateLabels";

@@ -2,6 +2,8 @@ import { httpClient } from "../../../api/httpClient";
 
 /** @typedef {import("../../../api/schema").components["schemas"]} Schemas */
 
+const FILE_TIMEOUT_MS = 120_000;
+
 /**
  * @param {import("../../../api/schema").operations["candidates_list"]["parameters"]["query"]} params
  * @returns {Promise<Schemas["PaginatedCandidateList"]>}
@@ -27,4 +29,31 @@ export function fetchSkills() {
 
 export function deleteCandidate(candidateId) {
   return httpClient.delete(`/candidates/${candidateId}`);
+}
+
+/** @returns {Promise<Schemas["PaginatedTimelineEntryList"]>} */
+export function fetchTimelinePage(candidateId, params) {
+  return httpClient.get(`/candidates/${candidateId}/timeline`, { params });
+}
+
+/** @returns {Promise<Schemas["Resume"]>} */
+export function uploadResume(candidateId, formDataPart) {
+  const formData = new FormData();
+  formData.append("file", formDataPart);
+  return httpClient.post(`/candidates/${candidateId}/resume`, formData, {
+    headers: { "Content-Type": "multipart/form-data" },
+    timeout: FILE_TIMEOUT_MS,
+  });
+}
+
+/** @returns {Promise<ArrayBuffer>} */
+export function downloadResume(candidateId) {
+  return httpClient.get(`/candidates/${candidateId}/resume`, {
+    responseType: "arraybuffer",
+    timeout: FILE_TIMEOUT_MS,
+  });
+}
+
+export function deleteResume(candidateId) {
+  return httpClient.delete(`/candidates/${candidateId}/resume`);
 }

@@ -1,7 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { usePagedQuery } from "../../../api/usePagedQuery";
 import { useRecord, useRecordList } from "../../sync";
-import { fetchCandidateCount, fetchSkills } from "../api/candidateApi";
+import { fetchCandidateCount, fetchSkills, fetchTimelinePage } from "../api/candidateApi";
 import { candidateResource } from "../lib/candidateResource";
 
 export function useCandidateList(filters) {
@@ -10,6 +11,13 @@ export function useCandidateList(filters) {
 
 export function useCandidate(candidateId) {
   return useRecord(candidateResource, candidateId);
+}
+
+export function useCandidateTimeline(candidateId) {
+  return usePagedQuery({
+    queryKey: ["candidates", "timeline", candidateId],
+    fetchPage: (params) => fetchTimelinePage(candidateId, params),
+  });
 }
 
 export function useCandidateCount() {

@@ -32,8 +32,18 @@ export function formatExperience(experienceYears) {
   return formatCount(experienceYears, "yr");
 }
 
-export function formatAvailability({ availableFrom }) {
-  return availableFrom && availableFrom > getDateString() ? formatDate(availableFrom) : "Now";
+export function isAvailableNow({ availableFrom }) {
+  return !availableFrom || availableFrom <= getDateString();
+}
+
+export function formatAvailability(candidate) {
+  return isAvailableNow(candidate) ? "Now" : formatDate(candidate.availableFrom);
+}
+
+/** A consultant stays on the bench while submitted or interviewing. */
+export function countBenchDays({ status, benchSince }) {
+  const isOnBench = benchSince && ["on_bench", "submitted", "interviewing"].includes(status);
+  return isOnBench ? countDaysBetween(benchSince, getDateString()) : 0;
 }
 
 /** "Java · 9 yrs · H1B". */
@@ -42,9 +52,8 @@ export function formatCandidateSummary({ skills, experienceYears, visa }) {
 }
 
 /** Returns the { label, tone } of the status. "On bench" includes the number of days. */
-export function describeCandidateStatus({ status, benchSince }) {
-  const { label, tone } = CANDIDATE_STATUSES[status];
-  const dayCount =
-    status === "on_bench" && benchSince ? countDaysBetween(benchSince, getDateString()) : 0;
+export function describeCandidateStatus(candidate) {
+  const { label, tone } = CANDIDATE_STATUSES[candidate.status];
+  const dayCount = candidate.status === "on_bench" ? countBenchDays(candidate) : 0;
   return { label: joinParts(label, dayCount > 0 && `${dayCount}d`), tone };
 }

@@ -1,7 +1,10 @@
 import { matchesSearch } from "../../../helpers/search";
 import { fetchCandidate, fetchCandidatePage } from "../api/candidateApi";
 
-function matchesFilters(candidate, { search = "", status, visa, skill, ownerId }) {
+function matchesFilters(candidate, filters) {
+  // Only the server evaluates these filters.
+  if (filters.isIdle || filters.visaExpiresSoon) return false;
+  const { search = "", status, visa, skill, ownerId } = filters;
   const { fullName, jobTitle, location, skills } = candidate;
   return (
     matchesSearch([fullName, jobTitle, location, ...skills], search) &&
