@@ -482,6 +482,100 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /feedback:
+    get:
+      operationId: feedback_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: fromId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: toId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - feedback
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFeedbackList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: feedback_create
+      tags:
+      - feedback
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FeedbackRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Feedback'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Feedback'
+          description: The stored row, on a replay.
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /feedback/{id}:
+    get:
+      operationId: feedback_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - feedback
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Feedback'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: health_retrieve
@@ -836,6 +930,144 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/push-token:
+    post:
+      operationId: me_push_token_create
+      description: Stores the device token of the caller's session.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushRegistration'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications:
+    get:
+      operationId: notifications_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: isUnread
+        schema:
+          type: boolean
+      - in: query
+        name: kind
+        schema:
+          type: string
+          x-spec-enum-id: 5d40746e4eb687eb
+          enum:
+          - assignment
+          - attendance
+          - feedback
+          - interview
+          - leave
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/{id}/read:
+    post:
+      operationId: notifications_read_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/read-all:
+    post:
+      operationId: notifications_read_all_create
+      description: Marks every item read, or with targetId every item about that record.
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkReadRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/unread:
+    get:
+      operationId: notifications_unread_retrieve
+      description: The newest unread items, and the unread count up to 100.
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationsHome'
           description: ''
         4XX:
           description: A refusal.
@@ -1438,6 +1670,94 @@ components:
       required:
       - code
       - detail
+    Feedback:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        fromId:
+          type: string
+          format: uuid
+          readOnly: true
+        fromName:
+          type: string
+          readOnly: true
+        toId:
+          type: string
+          format: uuid
+        toName:
+          type: string
+          readOnly: true
+        text:
+          type: string
+          maxLength: 4000
+        targetType:
+          enum:
+          - candidate
+          - submission
+          - interview
+          - requirement
+          - null
+          type: string
+          x-spec-enum-id: c531cbca0b8bfb3f
+          nullable: true
+        targetId:
+          type: string
+          format: uuid
+          nullable: true
+        targetLabel:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - companyId
+      - createdAt
+      - fromId
+      - fromName
+      - targetLabel
+      - text
+      - toId
+      - toName
+    FeedbackRequest:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        toId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        targetType:
+          enum:
+          - candidate
+          - submission
+          - interview
+          - requirement
+          - null
+          type: string
+          x-spec-enum-id: c531cbca0b8bfb3f
+          nullable: true
+        targetId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - text
+      - toId
     FieldChange:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -1620,6 +1940,90 @@ components:
       - companyCode
       - email
       - password
+    MarkReadRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        targetId:
+          type: string
+          format: uuid
+    Notification:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - feedback
+          - assignment
+          - interview
+          - leave
+          - attendance
+          type: string
+          x-spec-enum-id: 5d40746e4eb687eb
+        title:
+          type: string
+        body:
+          type: string
+        targetType:
+          type: string
+          maxLength: 30
+        targetId:
+          type: string
+          format: uuid
+        noticeId:
+          type: string
+          readOnly: true
+        lockScreenBody:
+          type: string
+          readOnly: true
+        readAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - body
+      - companyId
+      - createdAt
+      - id
+      - kind
+      - lockScreenBody
+      - noticeId
+      - targetId
+      - targetType
+      - title
+      - userId
+    NotificationsHome:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        unreadNotificationCount:
+          type: integer
+          maximum: 100
+        unreadNotifications:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+      required:
+      - unreadNotificationCount
+      - unreadNotifications
     Office:
       type: object
       description: The ModelSerializer counterpart of ApiSerializer.
@@ -1696,6 +2100,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedFeedbackList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Feedback'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedHotlistList:
       type: object
       required:
@@ -1706,6 +2124,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Hotlist'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedNotificationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
         next:
           type: string
           format: uri
@@ -1998,6 +2430,93 @@ components:
       - interview
       - placement
       - submission
+    PushRegistration:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        fullName:
+          type: string
+          readOnly: true
+        role:
+          enum:
+          - bench_sales
+          - tech_recruiter
+          - support
+          - admin
+          type: string
+          x-spec-enum-id: a66040a8dced984f
+          readOnly: true
+        weeklySubmissionTarget:
+          type: integer
+          readOnly: true
+        active:
+          type: boolean
+          readOnly: true
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        company:
+          allOf:
+          - $ref: '#/components/schemas/Company'
+          readOnly: true
+        officeId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        office:
+          allOf:
+          - $ref: '#/components/schemas/Office'
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        isRelayEnabled:
+          type: boolean
+          readOnly: true
+      required:
+      - active
+      - company
+      - companyId
+      - createdAt
+      - email
+      - fullName
+      - id
+      - isRelayEnabled
+      - office
+      - officeId
+      - role
+      - weeklySubmissionTarget
+    PushTokenRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+          pattern: ^[!-~]+$
+        platform:
+          enum:
+          - ios
+          - android
+          type: string
+          x-spec-enum-id: f16174730ad20249
+      required:
+      - platform
+      - token
     RankingRow:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`

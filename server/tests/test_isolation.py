@@ -6,6 +6,7 @@ from apps.core.isolation import open_company_transaction
 
 TABLES_WITHOUT_POLICY = {
     "companies_company": "The company code is looked up before any company is set.",
+    "notifications_pushtoken": "A device token moves between the users of different companies.",
     "auth_group": "Django's own table; unused.",
     "auth_group_permissions": "Django's own table; unused.",
     "auth_permission": "Django's own table; holds no company data.",
