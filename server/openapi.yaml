@@ -1075,6 +1075,85 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /placements:
+    get:
+      operationId: placements_list
+      description: A placement is created, changed and removed through its submission.
+      parameters:
+      - in: query
+        name: candidateId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: endsSoon
+        schema:
+          type: boolean
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - placements
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPlacementList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /placements/{id}:
+    get:
+      operationId: placements_retrieve
+      description: A placement is created, changed and removed through its submission.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - placements
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Placement'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /rankings:
     get:
       operationId: rankings_retrieve
@@ -1177,6 +1256,241 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedScoreRecordList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /submissions:
+    get:
+      operationId: submissions_list
+      parameters:
+      - in: query
+        name: candidateId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: client
+        schema:
+          type: string
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: isQuiet
+        schema:
+          type: boolean
+      - in: query
+        name: requirementId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: c6016ceb4d17e0cf
+            enum:
+            - interview
+            - placed
+            - rejected
+            - submitted
+            - withdrawn
+        explode: true
+        style: form
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: vendor
+        schema:
+          type: string
+      tags:
+      - submissions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSubmissionList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: submissions_create
+      tags:
+      - submissions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SubmissionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Submission'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Submission'
+          description: The stored row, on a replay.
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /submissions/{id}:
+    get:
+      operationId: submissions_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - submissions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Submission'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: submissions_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - submissions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSubmissionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Submission'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /submissions/duplicate-check:
+    get:
+      operationId: submissions_duplicate_check_retrieve
+      description: The submission that one with these values would duplicate, if any.
+      parameters:
+      - in: query
+        name: candidateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: client
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 120
+        required: true
+      - in: query
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: The submission that is being edited.
+      - in: query
+        name: submittedAt
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - submissions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DuplicateCheck'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /submissions/recent-jobs:
+    get:
+      operationId: submissions_recent_jobs_retrieve
+      description: The jobs of the caller's newest submissions, for one-tap fills
+        and suggestions.
+      tags:
+      - submissions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecentJobList'
           description: ''
         4XX:
           description: A refusal.
@@ -1651,6 +1965,17 @@ components:
       - officeId
       - role
       - weeklySubmissionTarget
+    DuplicateCheck:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        duplicateOf:
+          allOf:
+          - $ref: '#/components/schemas/Submission'
+          nullable: true
+      required:
+      - duplicateOf
     Error:
       type: object
       properties:
@@ -2142,6 +2467,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedPlacementList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Placement'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedScoreRecordList:
       type: object
       required:
@@ -2152,6 +2491,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ScoreRecord'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedSubmissionList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Submission'
         next:
           type: string
           format: uri
@@ -2314,6 +2667,75 @@ components:
           type: string
           format: uuid
           writeOnly: true
+    PatchedSubmissionRequest:
+      type: object
+      description: A Support Specialist gets only the candidate, client, vendorName
+        and jobTitle.
+      properties:
+        id:
+          type: string
+          format: uuid
+        requirementId:
+          type: string
+          format: uuid
+          nullable: true
+        vendorName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        vendorContact:
+          type: string
+          maxLength: 120
+        client:
+          type: string
+          minLength: 1
+          maxLength: 120
+        jobTitle:
+          type: string
+          minLength: 1
+          maxLength: 120
+        jobLocation:
+          type: string
+          minLength: 1
+          maxLength: 120
+        rate:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+          nullable: true
+        submittedAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - submitted
+          - rejected
+          - interview
+          - placed
+          - withdrawn
+          type: string
+          x-spec-enum-id: c6016ceb4d17e0cf
+        startDate:
+          type: string
+          format: date
+          nullable: true
+          description: Required when the status becomes placed.
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        followedUpAt:
+          type: string
+          format: date-time
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+        writeId:
+          type: string
+          format: uuid
+          writeOnly: true
     PersonInsights:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -2409,6 +2831,59 @@ components:
       - submissionCount
       - targetToDate
       - userId
+    Placement:
+      type: object
+      description: A Support Specialist gets only the candidate, client, vendorName
+        and jobTitle.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        companyId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        candidateId:
+          type: string
+          format: uuid
+        candidateName:
+          type: string
+        submissionId:
+          type: string
+          format: uuid
+        client:
+          type: string
+          maxLength: 120
+        vendorName:
+          type: string
+        jobTitle:
+          type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - candidateId
+      - candidateName
+      - client
+      - companyId
+      - createdAt
+      - id
+      - jobTitle
+      - startDate
+      - submissionId
+      - userId
+      - vendorName
     PointWeights:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -2594,6 +3069,42 @@ components:
       - rows
       - startDate
       - startsAt
+    RecentJob:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        vendorName:
+          type: string
+        vendorContact:
+          type: string
+        client:
+          type: string
+        jobTitle:
+          type: string
+        jobLocation:
+          type: string
+        submittedAt:
+          type: string
+          format: date-time
+      required:
+      - client
+      - jobLocation
+      - jobTitle
+      - submittedAt
+      - vendorContact
+      - vendorName
+    RecentJobList:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        jobs:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecentJob'
+      required:
+      - jobs
     RefreshTokenRequest:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -2706,6 +3217,179 @@ components:
             type: string
       required:
       - skills
+    Submission:
+      type: object
+      description: A Support Specialist gets only the candidate, client, vendorName
+        and jobTitle.
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        candidateId:
+          type: string
+          format: uuid
+        candidateName:
+          type: string
+          readOnly: true
+        requirementId:
+          type: string
+          format: uuid
+          nullable: true
+        vendorName:
+          type: string
+          maxLength: 120
+        vendorContact:
+          type: string
+          maxLength: 120
+        client:
+          type: string
+          maxLength: 120
+        jobTitle:
+          type: string
+          maxLength: 120
+        jobLocation:
+          type: string
+          maxLength: 120
+        rate:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+          nullable: true
+        submittedAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - submitted
+          - rejected
+          - interview
+          - placed
+          - withdrawn
+          type: string
+          x-spec-enum-id: c6016ceb4d17e0cf
+        startDate:
+          type: string
+          format: date
+          nullable: true
+          description: Required when the status becomes placed.
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        duplicateOfId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        followedUpAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - candidateId
+      - candidateName
+      - client
+      - companyId
+      - createdAt
+      - duplicateOfId
+      - jobLocation
+      - jobTitle
+      - userId
+      - vendorName
+    SubmissionRequest:
+      type: object
+      description: A Support Specialist gets only the candidate, client, vendorName
+        and jobTitle.
+      properties:
+        id:
+          type: string
+          format: uuid
+        candidateId:
+          type: string
+          format: uuid
+        requirementId:
+          type: string
+          format: uuid
+          nullable: true
+        vendorName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        vendorContact:
+          type: string
+          maxLength: 120
+        client:
+          type: string
+          minLength: 1
+          maxLength: 120
+        jobTitle:
+          type: string
+          minLength: 1
+          maxLength: 120
+        jobLocation:
+          type: string
+          minLength: 1
+          maxLength: 120
+        rate:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+          nullable: true
+        submittedAt:
+          type: string
+          format: date-time
+        status:
+          enum:
+          - submitted
+          - rejected
+          - interview
+          - placed
+          - withdrawn
+          type: string
+          x-spec-enum-id: c6016ceb4d17e0cf
+        startDate:
+          type: string
+          format: date
+          nullable: true
+          description: Required when the status becomes placed.
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        followedUpAt:
+          type: string
+          format: date-time
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+        writeId:
+          type: string
+          format: uuid
+          writeOnly: true
+      required:
+      - candidateId
+      - client
+      - jobLocation
+      - jobTitle
+      - vendorName
     TeamInsights:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`

@@ -1,11 +1,20 @@
+from datetime import date, timedelta
 from typing import Self
 
+from django.contrib.postgres.expressions import ArraySubquery
 from django.db import models
 from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.candidates.models import RATE_VALIDATORS, Candidate
+from apps.core.lookups import EqualsAny
 from apps.core.models import MAX_TEXT_LENGTH, CompanyModel, SyncedModel
+from apps.requirements.models import Requirement
+
+QUIET_THRESHOLD = timedelta(days=5)
+# Most submissions never get an answer. Past this age, one no longer needs a follow-up.
+MAX_QUIET_AGE = timedelta(days=30)
+ENDING_SOON_THRESHOLD = timedelta(days=30)
 
 
 class SubmissionStatus(models.TextChoices):
@@ -16,22 +25,45 @@ class SubmissionStatus(models.TextChoices):
     WITHDRAWN = "withdrawn"
 
 
+OPEN_SUBMISSION_STATUSES = (SubmissionStatus.SUBMITTED, SubmissionStatus.INTERVIEW)
+
+
 def build_visibility_condition(user: User) -> models.Q:
     """Select the rows of `user`, and the rows of colleagues on candidates that `user` may see."""
     if user.is_admin:
         return models.Q()
-    return models.Q(user=user) | models.Q(candidate__in=Candidate.objects.filter_visible_rows(user))
+    candidate_ids = ArraySubquery(Candidate.objects.filter_visible_rows(user).values("id"))
+    has_visible_candidate = models.Q(EqualsAny(models.F("candidate_id"), candidate_ids))
+    if user.is_support:
+        return has_visible_candidate
+    return models.Q(user=user) | has_visible_candidate
 
 
 class SubmissionQuerySet(models.QuerySet["Submission"]):
     def filter_visible_rows(self, user: User) -> Self:
         return self.filter(build_visibility_condition(user))
 
+    def filter_quiet(self) -> Self:
+        """Select the unanswered submissions that were not sent or followed up recently."""
+        now = timezone.now()
+        return self.filter(
+            status=SubmissionStatus.SUBMITTED,
+            submitted_at__range=(now - MAX_QUIET_AGE, now - QUIET_THRESHOLD),
+        ).exclude(followed_up_at__gt=now - QUIET_THRESHOLD)
+
 
 class Submission(SyncedModel):
     user = models.ForeignKey(User, models.PROTECT, related_name="submissions", db_index=False)
     candidate = models.ForeignKey(
         Candidate, models.PROTECT, related_name="submissions", db_index=False
+    )
+    requirement = models.ForeignKey(
+        Requirement,
+        models.PROTECT,
+        null=True,
+        blank=True,
+        related_name="submissions",
+        db_index=False,
     )
     vendor_name = models.CharField(max_length=MAX_TEXT_LENGTH)
     vendor_contact = models.CharField(max_length=MAX_TEXT_LENGTH, blank=True)
@@ -45,6 +77,8 @@ class Submission(SyncedModel):
     status = models.CharField(
         max_length=20, choices=SubmissionStatus, default=SubmissionStatus.SUBMITTED
     )
+    # The updated_at of the write that linked the status, or null when a user set the status.
+    status_linked_at = models.DateTimeField(null=True, editable=False)
     duplicate_of = models.ForeignKey(
         "self", models.SET_NULL, null=True, editable=False, related_name="duplicates"
     )
@@ -61,12 +95,31 @@ class Submission(SyncedModel):
             models.Index(
                 name="submission_candidate", fields=["company", "candidate", "submitted_at", "id"]
             ),
+            models.Index(
+                name="submission_status",
+                fields=["company", "status", "submitted_at", "id"],
+                include=["followed_up_at"],
+            ),
+            models.Index(
+                name="submission_requirement",
+                fields=["company", "requirement", "submitted_at", "id"],
+                condition=models.Q(requirement__isnull=False),
+            ),
+        ]
+        constraints = [
+            *SyncedModel.Meta.constraints,
+            models.CheckConstraint(
+                name="submission_rate_range", condition=models.Q(rate__range=(0, 500))
+            ),
         ]
 
 
 class PlacementQuerySet(models.QuerySet["Placement"]):
     def filter_visible_rows(self, user: User) -> Self:
         return self.filter(build_visibility_condition(user))
+
+    def filter_ending_soon(self, today: date) -> Self:
+        return self.filter(end_date__range=(today, today + ENDING_SOON_THRESHOLD))
 
 
 class Placement(CompanyModel):
@@ -83,5 +136,13 @@ class Placement(CompanyModel):
         indexes = [
             models.Index(
                 name="placement_list", fields=["company", "created_at", "id"], include=["user"]
-            )
+            ),
+            models.Index(name="placement_end_date", fields=["company", "end_date"]),
+        ]
+        constraints = [
+            *CompanyModel.Meta.constraints,
+            models.CheckConstraint(
+                name="placement_date_order",
+                condition=models.Q(end_date__gte=models.F("start_date")),
+            ),
         ]

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from apps.core.routers import create_router
+from apps.submissions.views import PlacementViewSet, SubmissionViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("submissions", SubmissionViewSet)
+router.register("placements", PlacementViewSet)
+
+urlpatterns = router.urls

@@ -1,0 +1,68 @@
+from datetime import date
+from typing import Any
+
+from django.db.models import QuerySet
+from django_filters import rest_framework as filters
+
+from apps.accounts.models import User
+from apps.candidates.models import Candidate
+from apps.companies.periods import get_company_date, get_period_bounds
+from apps.core.fields import validate_year
+from apps.core.filters import ApiFilterSet, VisibleRowFilter
+from apps.core.models import MAX_TEXT_LENGTH
+from apps.requirements.models import Requirement
+from apps.submissions.models import PlacementQuerySet, SubmissionQuerySet, SubmissionStatus
+
+FILTERS_AVAILABLE_TO_SUPPORT = {"candidateId", "vendor", "client"}
+
+
+class CompanyDateFilter(filters.DateFilter):
+    """Bounds an instant by an inclusive date in company time. `lookup_expr` is gte or lt."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(validators=[validate_year], **kwargs)
+
+    def filter(self, queryset: QuerySet, day: date | None) -> QuerySet:
+        if day is None:
+            return queryset
+        period = get_period_bounds(self.parent.request.user.company, "day", day)
+        bound = period.starts_at if self.lookup_expr == "gte" else period.ends_at
+        return super().filter(queryset, bound)
+
+
+class SupportRestrictedFilterSet(ApiFilterSet):
+    """Ignores the filters that would reveal a hidden field to a Support Specialist."""
+
+    user_id = VisibleRowFilter(User)
+    candidate_id = VisibleRowFilter(Candidate)
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        if self.request.user.is_support:
+            for name in self.filters.keys() - FILTERS_AVAILABLE_TO_SUPPORT:
+                del self.filters[name]
+
+
+class SubmissionFilterSet(SupportRestrictedFilterSet):
+    date_from = CompanyDateFilter(field_name="submitted_at", lookup_expr="gte")
+    date_to = CompanyDateFilter(field_name="submitted_at", lookup_expr="lt")
+    requirement_id = VisibleRowFilter(Requirement)
+    vendor = filters.CharFilter("vendor_name", "icontains", max_length=MAX_TEXT_LENGTH)
+    client = filters.CharFilter("client", "icontains", max_length=MAX_TEXT_LENGTH)
+    status = filters.MultipleChoiceFilter(choices=SubmissionStatus.choices, distinct=False)
+    is_quiet = filters.BooleanFilter(method="filter_quiet")
+
+    def filter_quiet(self, submissions: SubmissionQuerySet, name: str, is_quiet: bool) -> QuerySet:
+        return submissions.filter_quiet() if is_quiet else submissions
+
+
+class PlacementFilterSet(SupportRestrictedFilterSet):
+    date_from = CompanyDateFilter(field_name="created_at", lookup_expr="gte")
+    date_to = CompanyDateFilter(field_name="created_at", lookup_expr="lt")
+    ends_soon = filters.BooleanFilter(method="filter_ending_soon")
+
+    def filter_ending_soon(
+        self, placements: PlacementQuerySet, name: str, ends_soon: bool
+    ) -> QuerySet:
+        today = get_company_date(self.request.user.company)
+        return placements.filter_ending_soon(today) if ends_soon else placements

@@ -1,0 +1,20 @@
+from typing import Any
+
+from django.db.models import QuerySet
+
+from apps.submissions.models import Submission
+
+SAMPLE_SUBMISSION_COUNT = 300
+MAX_JOB_COUNT = 100
+JOB_KEY_NAMES = ("vendor_name", "client", "job_title")
+
+
+def list_recent_jobs(submissions: QuerySet[Submission]) -> list[dict[str, Any]]:
+    """Return the distinct jobs of the newest `submissions`, most recently submitted first."""
+    rows = submissions.order_by("-submitted_at", "-id").values(
+        *JOB_KEY_NAMES, "vendor_contact", "job_location", "submitted_at"
+    )
+    jobs_by_key: dict[tuple[str, ...], dict[str, Any]] = {}
+    for row in rows[:SAMPLE_SUBMISSION_COUNT]:
+        jobs_by_key.setdefault(tuple(row[name].casefold() for name in JOB_KEY_NAMES), row)
+    return list(jobs_by_key.values())[:MAX_JOB_COUNT]

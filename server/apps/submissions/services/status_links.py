@@ -1,0 +1,56 @@
+"""Status changes that follow from a write to another record.
+
+`linked_at` is the updated_at of that write. A link never advances the linked row's updated_at.
+To avoid deadlocks, a transaction locks the candidate before any of the candidate's submissions.
+"""
+
+from datetime import datetime
+
+from django.db.models import Q
+
+from apps.candidates.models import Candidate, CandidateStatus
+from apps.companies.periods import get_company_date
+from apps.core.after_commit import publish_change
+from apps.core.writes import save_changes
+from apps.submissions.models import OPEN_SUBMISSION_STATUSES, Submission, SubmissionStatus
+
+PRESERVED_MANUAL_STATUSES = (CandidateStatus.INACTIVE, CandidateStatus.PLACED)
+
+
+def lock_row(row: Candidate | Submission) -> None:
+    """Lock `row` until the transaction ends, and reload its fields."""
+    row.refresh_from_db(from_queryset=type(row)._base_manager.select_for_update(no_key=True))
+
+
+def link_candidate_status(candidate: Candidate, status: str, linked_at: datetime) -> None:
+    """Set the status of the locked `candidate`."""
+    save_changes(candidate, {"status": status, "status_linked_at": linked_at})
+    publish_change(candidate.company_id, ["candidates"])
+
+
+def link_submission_status(
+    submission: Submission, status: SubmissionStatus, linked_at: datetime
+) -> None:
+    """Set the status of the locked `submission`, which must not be placed."""
+    save_changes(submission, {"status": status, "status_linked_at": linked_at})
+    publish_change(submission.company_id, ["submissions"])
+
+
+def derive_candidate_status(candidate: Candidate) -> str:
+    today = get_company_date(candidate.company)
+    if candidate.placements.filter(Q(end_date=None) | Q(end_date__gt=today)).exists():
+        return CandidateStatus.PLACED
+    if candidate.interviews.filter(outcome="scheduled").exists():
+        return CandidateStatus.INTERVIEWING
+    if candidate.submissions.filter(status__in=OPEN_SUBMISSION_STATUSES).exists():
+        return CandidateStatus.SUBMITTED
+    return candidate.bench_status
+
+
+def recalculate_candidate_status(candidate: Candidate, linked_at: datetime) -> None:
+    """Derive the status of the locked `candidate` from their stored records."""
+    if candidate.status_linked_at is None and candidate.status in PRESERVED_MANUAL_STATUSES:
+        return
+    status = derive_candidate_status(candidate)
+    if status != candidate.status:
+        link_candidate_status(candidate, status, linked_at)
