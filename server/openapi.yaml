@@ -3,6 +3,398 @@ info:
   title: Benchline API
   version: 1.0.0
 paths:
+  /admin/offices:
+    get:
+      operationId: admin_offices_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - admin
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAdminOfficeList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: admin_offices_create
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdminOfficeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminOffice'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminOffice'
+          description: The stored row, on a replay.
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /admin/offices/{id}:
+    get:
+      operationId: admin_offices_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminOffice'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: admin_offices_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAdminOfficeRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminOffice'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: admin_offices_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /attendance:
+    get:
+      operationId: attendance_list
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        description: 'Admins only. Default: the caller.'
+      tags:
+      - attendance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAttendanceList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /attendance/calendar:
+    get:
+      operationId: attendance_calendar_retrieve
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        description: 'Admins only. Default: the caller.'
+      tags:
+      - attendance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceCalendar'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /attendance/check-in:
+    post:
+      operationId: attendance_check_in_create
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      tags:
+      - attendance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PositionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attendance'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /attendance/check-out:
+    post:
+      operationId: attendance_check_out_create
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      tags:
+      - attendance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PositionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attendance'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /attendance/team-day:
+    get:
+      operationId: attendance_team_day_retrieve
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: 'Default: each user''s current work day.'
+      tags:
+      - attendance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TeamDay'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /attendance/team-month:
+    get:
+      operationId: attendance_team_month_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      tags:
+      - attendance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTeamMemberTotalsList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /attendance/today:
+    get:
+      operationId: attendance_today_retrieve
+      description: |-
+        This is the magic.
+
+        Overrides `.as_view()` so that it takes an `actions` keyword that performs
+        the binding of HTTP methods to actions on the Resource.
+
+        For example, to create a concrete view binding the 'GET' and 'POST' methods
+        to the 'list' and 'create' actions...
+
+        view = MyViewSet.as_view({'get': 'list', 'post': 'create'})
+      tags:
+      - attendance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceToday'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/company-code:
     post:
       operationId: auth_company_code_create
@@ -482,6 +874,221 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /corrections:
+    get:
+      operationId: corrections_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: b391b6736d09c105
+          enum:
+          - approved
+          - cancelled
+          - pending
+          - rejected
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - corrections
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCorrectionList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: corrections_create
+      tags:
+      - corrections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CorrectionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Correction'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Correction'
+          description: The stored row, on a replay.
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /corrections/{id}:
+    get:
+      operationId: corrections_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - corrections
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Correction'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /corrections/{id}/approve:
+    post:
+      operationId: corrections_approve_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - corrections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Correction'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /corrections/{id}/cancel:
+    post:
+      operationId: corrections_cancel_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - corrections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Correction'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /corrections/{id}/reject:
+    post:
+      operationId: corrections_reject_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - corrections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Correction'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /corrections/pending-count:
+    get:
+      operationId: corrections_pending_count_retrieve
+      tags:
+      - corrections
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PendingCount'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /feedback:
     get:
       operationId: feedback_list
@@ -910,6 +1517,249 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Breakdown'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /leave:
+    get:
+      operationId: leave_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: b391b6736d09c105
+          enum:
+          - approved
+          - cancelled
+          - pending
+          - rejected
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - leave
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLeaveList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: leave_create
+      tags:
+      - leave
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LeaveRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Leave'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Leave'
+          description: The stored row, on a replay.
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /leave/{id}:
+    get:
+      operationId: leave_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leave
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Leave'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /leave/{id}/approve:
+    post:
+      operationId: leave_approve_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leave
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Leave'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /leave/{id}/cancel:
+    post:
+      operationId: leave_cancel_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leave
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Leave'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /leave/{id}/reject:
+    post:
+      operationId: leave_reject_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leave
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Leave'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /leave/pending-count:
+    get:
+      operationId: leave_pending_count_retrieve
+      tags:
+      - leave
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PendingCount'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /leave/summary:
+    get:
+      operationId: leave_summary_retrieve
+      description: The caller's approved working days of leave in a calendar year.
+      parameters:
+      - in: query
+        name: year
+        schema:
+          type: integer
+          maximum: 2999
+          minimum: 1970
+      tags:
+      - leave
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveSummary'
           description: ''
         4XX:
           description: A refusal.
@@ -1532,6 +2382,318 @@ components:
       - interviewCount
       - placementCount
       - submissionCount
+    AdminOffice:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radiusM:
+          type: integer
+          maximum: 1000
+          minimum: 50
+        timeZone:
+          type: string
+          maxLength: 64
+        lateThresholdTime:
+          type: string
+          format: time
+        workdayEndTime:
+          type: string
+          format: time
+        workingDays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          maxItems: 7
+          minItems: 1
+        holidays:
+          type: array
+          items:
+            $ref: '#/components/schemas/Holiday'
+        userCount:
+          type: integer
+          readOnly: true
+          default: 0
+          description: Active users.
+      required:
+      - lat
+      - lng
+      - name
+      - radiusM
+      - timeZone
+      - userCount
+    AdminOfficeRequest:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radiusM:
+          type: integer
+          maximum: 1000
+          minimum: 50
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        lateThresholdTime:
+          type: string
+          format: time
+        workdayEndTime:
+          type: string
+          format: time
+        workingDays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          maxItems: 7
+          minItems: 1
+        holidays:
+          type: array
+          items:
+            $ref: '#/components/schemas/HolidayRequest'
+      required:
+      - lat
+      - lng
+      - name
+      - radiusM
+      - timeZone
+    Attendance:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        companyId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        officeId:
+          type: string
+          format: uuid
+          nullable: true
+        timeZone:
+          type: string
+          maxLength: 64
+        workDate:
+          type: string
+          format: date
+        workdayEndsAt:
+          type: string
+          format: date-time
+        checkInAt:
+          type: string
+          format: date-time
+        checkInLat:
+          type: number
+          format: double
+          nullable: true
+        checkInLng:
+          type: number
+          format: double
+          nullable: true
+        checkOutAt:
+          type: string
+          format: date-time
+          nullable: true
+        checkOutLat:
+          type: number
+          format: double
+          nullable: true
+        checkOutLng:
+          type: number
+          format: double
+          nullable: true
+        checkOutDistanceM:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+          nullable: true
+        isCheckOutOutsideRadius:
+          type: boolean
+        isLate:
+          type: boolean
+        isCorrected:
+          type: boolean
+        isRemote:
+          type: boolean
+        status:
+          enum:
+          - present
+          - late
+          - incomplete
+          type: string
+          x-spec-enum-id: 3ca773d01c045523
+        workedMinutes:
+          type: integer
+          nullable: true
+      required:
+      - checkInAt
+      - companyId
+      - id
+      - isLate
+      - officeId
+      - status
+      - timeZone
+      - userId
+      - workDate
+      - workdayEndsAt
+      - workedMinutes
+    AttendanceCalendar:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        user:
+          $ref: '#/components/schemas/TeamMember'
+        timeZone:
+          type: string
+        currentDate:
+          type: string
+          format: date
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttendanceDay'
+        totals:
+          $ref: '#/components/schemas/AttendanceTotals'
+        pendingCorrectionDates:
+          type: array
+          items:
+            type: string
+            format: date
+      required:
+      - currentDate
+      - days
+      - pendingCorrectionDates
+      - timeZone
+      - totals
+      - user
+    AttendanceDay:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        date:
+          type: string
+          format: date
+        status:
+          enum:
+          - present
+          - late
+          - incomplete
+          - leave
+          - holiday
+          - day_off
+          - absent
+          - not_checked_in
+          - not_due
+          - untracked
+          type: string
+          x-spec-enum-id: 169a71942469e794
+        attendance:
+          allOf:
+          - $ref: '#/components/schemas/Attendance'
+          nullable: true
+        leave:
+          allOf:
+          - $ref: '#/components/schemas/DayLeave'
+          nullable: true
+        holidayName:
+          type: string
+          nullable: true
+      required:
+      - attendance
+      - date
+      - holidayName
+      - leave
+      - status
+    AttendanceToday:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        day:
+          $ref: '#/components/schemas/AttendanceDay'
+        dueAt:
+          type: string
+          format: date-time
+          description: A later check-in is late.
+        endsAt:
+          type: string
+          format: date-time
+          description: The start of the next work day.
+      required:
+      - day
+      - dueAt
+      - endsAt
+    AttendanceTotals:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        checkedInCount:
+          type: integer
+        onTimeCount:
+          type: integer
+        lateCount:
+          type: integer
+        incompleteCount:
+          type: integer
+        leaveDayCount:
+          type: number
+          format: double
+        absentDayCount:
+          type: number
+          format: double
+        workedMinutes:
+          type: integer
+      required:
+      - absentDayCount
+      - checkedInCount
+      - incompleteCount
+      - lateCount
+      - leaveDayCount
+      - onTimeCount
+      - workedMinutes
     Breakdown:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -1901,6 +3063,143 @@ components:
           maxLength: 120
       required:
       - code
+    Correction:
+      type: object
+      description: '`checkInTime` and `checkOutTime` are wall times at the office,
+        within the work day.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        userName:
+          type: string
+          readOnly: true
+        userRole:
+          type: string
+          readOnly: true
+        reason:
+          type: string
+          maxLength: 120
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: b391b6736d09c105
+          readOnly: true
+        reviewerId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        reviewerName:
+          type: string
+          readOnly: true
+          nullable: true
+        reviewerComment:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        kind:
+          enum:
+          - missed_check_in
+          - missed_check_out
+          - remote_day
+          type: string
+          x-spec-enum-id: 806cf6355c2b6100
+        workDate:
+          type: string
+          format: date
+        timeZone:
+          type: string
+          readOnly: true
+        checkInAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        checkOutAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        recordedCheckInAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        recordedCheckOutAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - checkInAt
+      - checkOutAt
+      - companyId
+      - createdAt
+      - kind
+      - reason
+      - recordedCheckInAt
+      - recordedCheckOutAt
+      - reviewerComment
+      - reviewerId
+      - reviewerName
+      - status
+      - timeZone
+      - userId
+      - userName
+      - userRole
+      - workDate
+    CorrectionRequest:
+      type: object
+      description: '`checkInTime` and `checkOutTime` are wall times at the office,
+        within the work day.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 120
+        kind:
+          enum:
+          - missed_check_in
+          - missed_check_out
+          - remote_day
+          type: string
+          x-spec-enum-id: 806cf6355c2b6100
+        workDate:
+          type: string
+          format: date
+        checkInTime:
+          type: string
+          format: time
+          writeOnly: true
+          nullable: true
+        checkOutTime:
+          type: string
+          format: time
+          writeOnly: true
+          nullable: true
+      required:
+      - kind
+      - reason
+      - workDate
     CurrentUser:
       type: object
       description: The ModelSerializer counterpart of ApiSerializer.
@@ -1965,6 +3264,33 @@ components:
       - officeId
       - role
       - weeklySubmissionTarget
+    DayLeave:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        type:
+          enum:
+          - casual
+          - sick
+          - earned
+          - unpaid
+          type: string
+          x-spec-enum-id: 5c7cffd829f1d856
+        halfDay:
+          type: boolean
+      required:
+      - halfDay
+      - type
+    DecisionRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        reviewerComment:
+          type: string
+          default: ''
+          maxLength: 500
     DuplicateCheck:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -2138,6 +3464,33 @@ components:
           type: string
       required:
       - status
+    Holiday:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        date:
+          type: string
+          format: date
+        name:
+          type: string
+          maxLength: 120
+      required:
+      - date
+      - name
+    HolidayRequest:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        date:
+          type: string
+          format: date
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - date
+      - name
     Home:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -2243,6 +3596,198 @@ components:
       required:
       - candidateIds
       - name
+    Leave:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        userName:
+          type: string
+          readOnly: true
+        userRole:
+          type: string
+          readOnly: true
+        reason:
+          type: string
+          maxLength: 120
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: b391b6736d09c105
+          readOnly: true
+        reviewerId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        reviewerName:
+          type: string
+          readOnly: true
+          nullable: true
+        reviewerComment:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        type:
+          enum:
+          - casual
+          - sick
+          - earned
+          - unpaid
+          type: string
+          x-spec-enum-id: 5c7cffd829f1d856
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        halfDay:
+          type: boolean
+        dayCount:
+          type: number
+          format: double
+          readOnly: true
+        overlaps:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaveOverlap'
+          readOnly: true
+          description: Colleagues' leave on these dates. Filled in an admin's pending
+            queue only.
+      required:
+      - companyId
+      - createdAt
+      - dayCount
+      - endDate
+      - overlaps
+      - reason
+      - reviewerComment
+      - reviewerId
+      - reviewerName
+      - startDate
+      - status
+      - type
+      - userId
+      - userName
+      - userRole
+    LeaveOverlap:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        userName:
+          type: string
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: b391b6736d09c105
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+      required:
+      - endDate
+      - startDate
+      - status
+      - userName
+    LeaveOverlapRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        userName:
+          type: string
+          minLength: 1
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: b391b6736d09c105
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+      required:
+      - endDate
+      - startDate
+      - status
+      - userName
+    LeaveRequest:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 120
+        type:
+          enum:
+          - casual
+          - sick
+          - earned
+          - unpaid
+          type: string
+          x-spec-enum-id: 5c7cffd829f1d856
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        halfDay:
+          type: boolean
+      required:
+      - endDate
+      - reason
+      - startDate
+      - type
+    LeaveSummary:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        year:
+          type: integer
+        dayCountsByType:
+          type: object
+          additionalProperties:
+            type: number
+            format: double
+      required:
+      - dayCountsByType
+      - year
     LoginRequest:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -2397,6 +3942,34 @@ components:
       - name
       - radiusM
       - timeZone
+    PaginatedAdminOfficeList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AdminOffice'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedAttendanceList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attendance'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedCandidateList:
       type: object
       required:
@@ -2425,6 +3998,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedCorrectionList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Correction'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedFeedbackList:
       type: object
       required:
@@ -2449,6 +4036,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Hotlist'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedLeaveList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Leave'
         next:
           type: string
           format: uri
@@ -2509,6 +4110,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedTeamMemberTotalsList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TeamMemberTotals'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedTimelineEntryList:
       type: object
       required:
@@ -2523,6 +4138,53 @@ components:
           type: string
           format: uri
           nullable: true
+    PatchedAdminOfficeRequest:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        radiusM:
+          type: integer
+          maximum: 1000
+          minimum: 50
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        lateThresholdTime:
+          type: string
+          format: time
+        workdayEndTime:
+          type: string
+          format: time
+        workingDays:
+          type: array
+          items:
+            type: integer
+            maximum: 6
+            minimum: 0
+          maxItems: 7
+          minItems: 1
+        holidays:
+          type: array
+          items:
+            $ref: '#/components/schemas/HolidayRequest'
     PatchedCandidateRequest:
       type: object
       description: Base for a SyncedModel. Meta.fields must list id, updated_at and
@@ -2736,6 +4398,15 @@ components:
           type: string
           format: uuid
           writeOnly: true
+    PendingCount:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        count:
+          type: integer
+      required:
+      - count
     PersonInsights:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -2905,6 +4576,31 @@ components:
       - interview
       - placement
       - submission
+    PositionRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        mocked:
+          type: boolean
+          nullable: true
+      required:
+      - lat
+      - lng
     PushRegistration:
       type: object
       description: The ModelSerializer counterpart of ApiSerializer.
@@ -3390,6 +5086,17 @@ components:
       - jobLocation
       - jobTitle
       - vendorName
+    TeamDay:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/TeamMemberDay'
+      required:
+      - members
     TeamInsights:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -3457,6 +5164,90 @@ components:
       - targetToDate
       - trend
       - trendTarget
+    TeamMember:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        role:
+          enum:
+          - bench_sales
+          - tech_recruiter
+          - support
+          - admin
+          type: string
+          x-spec-enum-id: a66040a8dced984f
+        officeName:
+          type: string
+          nullable: true
+      required:
+      - fullName
+      - id
+      - officeName
+      - role
+    TeamMemberDay:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        role:
+          enum:
+          - bench_sales
+          - tech_recruiter
+          - support
+          - admin
+          type: string
+          x-spec-enum-id: a66040a8dced984f
+        officeName:
+          type: string
+          nullable: true
+        day:
+          $ref: '#/components/schemas/AttendanceDay'
+      required:
+      - day
+      - fullName
+      - id
+      - officeName
+      - role
+    TeamMemberTotals:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        role:
+          enum:
+          - bench_sales
+          - tech_recruiter
+          - support
+          - admin
+          type: string
+          x-spec-enum-id: a66040a8dced984f
+        officeName:
+          type: string
+          nullable: true
+        totals:
+          $ref: '#/components/schemas/AttendanceTotals'
+      required:
+      - fullName
+      - id
+      - officeName
+      - role
+      - totals
     TimelineEntry:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from apps.core.routers import create_router
+from apps.leave.views import LeaveViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("leave", LeaveViewSet)
+
+urlpatterns = router.urls
