@@ -6,6 +6,7 @@ import { createControls } from "../controls";
 import demoLogins from "../demo/logins.json";
 import { createFakeApi } from "../fakeApi";
 import { createFakeServices } from "../fakeServices";
+import { nodeCrypto } from "./nodeCrypto";
 import { listSchemaViolations } from "./schemaViolations";
 
 const createdApis = [];
@@ -36,6 +37,7 @@ export function createTestApp() {
   const storedItems = {};
   const services = {
     ...createFakeServices(controls, storedItems),
+    crypto: nodeCrypto,
     apiUrl: "https://api.example.com",
     httpAdapter: api.httpAdapter,
     fetchStream: api.fetchStream,

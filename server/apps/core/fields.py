@@ -15,7 +15,11 @@ from apps.core.errors import RowNotFoundError
 MIN_YEAR = 1970
 MAX_YEAR = 2999
 
-get_time_zone_names = cache(available_timezones)
+
+@cache
+def get_time_zone_names() -> set[str]:
+    # These two entries of the system database are not IANA zones, and Intl rejects them.
+    return available_timezones() - {"Factory", "localtime"}
 
 
 def validate_time_zone(time_zone: str) -> None:

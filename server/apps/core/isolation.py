@@ -24,6 +24,9 @@ DROP_POLICY_SQL = """
 class CompanyIsolationPolicy(BaseConstraint):
     """A row-level security policy, declared as a constraint so that makemigrations writes it."""
 
+    def __eq__(self, other: object) -> bool:
+        return isinstance(other, CompanyIsolationPolicy) and self.name == other.name
+
     def constraint_sql(self, model: Any, schema_editor: Any) -> Any:
         # A policy cannot be part of CREATE TABLE.
         schema_editor.deferred_sql.append(self.create_sql(model, schema_editor))

@@ -24,3 +24,4 @@ export {
   RATE_TERMS_LABELS,
   VISA_LABELS,
 } from "./lib/candidateLabels";
+export { candidateResource } from "./lib/candidateResource";
