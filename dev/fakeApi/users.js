@@ -9,6 +9,7 @@ export function createUsers() {
     timeZone: "America/Chicago",
     weekStartsOn: 1,
     pointWeights: { submission: 1, interview: 3, placement: 10 },
+    weeklyTargets: { bench_sales: 25, tech_recruiter: 15 },
     createdAt: CREATED_AT,
   };
   const office = {

@@ -52,6 +52,11 @@ USE_I18N = False
 
 # Transport
 SECURE_SSL_REDIRECT = not DEBUG
+# The number of trusted reverse proxies. With 0, X-Forwarded-For is ignored.
+NUM_PROXIES = env.int("NUM_PROXIES", default=0)
+# The header that the proxy always overwrites with the client's scheme, such as X-Forwarded-Proto.
+if proxy_https_header := env.str("PROXY_HTTPS_HEADER", default=""):
+    SECURE_PROXY_SSL_HEADER = (f"HTTP_{proxy_https_header.upper().replace('-', '_')}", "https")
 SECURE_HSTS_SECONDS = 0 if DEBUG else 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
@@ -81,6 +86,10 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 
 CELERY_BEAT_SCHEDULE = {
+    "delete-expired-credentials": {
+        "task": "apps.accounts.tasks.delete_expired_credentials",
+        "schedule": 3600,
+    },
     "send-due-reminders": {"task": "apps.interviews.tasks.send_due_reminders", "schedule": 60},
     "delete-expired-imports": {
         "task": "apps.imports.tasks.delete_expired_imports",
@@ -93,6 +102,7 @@ PUSH_RELAY_URL = env.str("PUSH_RELAY_URL", default="")
 
 # Mail
 vars().update(env.email_url("EMAIL_URL", default="smtp://localhost:25"))
+EMAIL_TIMEOUT = 15
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Benchline <benchline@localhost>")
 
 # Files
@@ -144,6 +154,7 @@ REST_FRAMEWORK = {
     "EXCEPTION_HANDLER": "apps.core.error_responses.handle_api_exception",
     "COERCE_DECIMAL_TO_STRING": False,
     "NON_FIELD_ERRORS_KEY": "nonFieldErrors",
+    "NUM_PROXIES": NUM_PROXIES,
     "URL_FORMAT_OVERRIDE": None,
 }
 SPECTACULAR_SETTINGS = {

@@ -5,7 +5,7 @@ from django.contrib.auth.base_user import AbstractBaseUser
 from django.core.validators import MaxValueValidator
 from django.db import models
 
-from apps.companies.models import Office
+from apps.companies.models import MAX_WEEKLY_TARGET, Office
 from apps.core.models import MAX_TEXT_LENGTH, CompanyModel
 
 
@@ -31,9 +31,16 @@ class User(CompanyModel, AbstractBaseUser):
     role = models.CharField(max_length=20, choices=Role)
     office = models.ForeignKey(Office, models.PROTECT, null=True, blank=True, related_name="users")
     weekly_submission_target = models.PositiveSmallIntegerField(
-        default=0, validators=[MaxValueValidator(1000)]
+        default=0, validators=[MaxValueValidator(MAX_WEEKLY_TARGET)]
     )
+    # When false, weekly_submission_target follows the company's target for the role.
+    has_custom_target = models.BooleanField(default=False)
     active = models.BooleanField(default=True)
+    # The time of the latest invite, or null once the user has set a password.
+    invited_at = models.DateTimeField(null=True, editable=False)
+
+    # Not stored: set only on the instance for which an invite was just issued.
+    invite_code: str | None = None
 
     objects = UserQuerySet.as_manager()
 

@@ -12,10 +12,15 @@ from apps.core.fields import validate_time_zone
 from apps.core.models import MAX_TEXT_LENGTH, CompanyModel
 
 COMPANY_CODE_PATTERN = r"^[A-Z0-9]{6,10}$"
+MAX_WEEKLY_TARGET = 1000
 
 
 def get_default_point_weights() -> dict[str, int]:
     return {"submission": 1, "interview": 3, "placement": 10}
+
+
+def get_default_weekly_targets() -> dict[str, int]:
+    return {"bench_sales": 25, "tech_recruiter": 15}
 
 
 def get_default_working_days() -> list[int]:
@@ -33,6 +38,8 @@ class Company(models.Model):
     # 0 is Sunday.
     week_starts_on = models.PositiveSmallIntegerField(default=1, validators=[MaxValueValidator(6)])
     point_weights = models.JSONField(default=get_default_point_weights)
+    # Weekly submission targets by role. A role without an entry has no target.
+    weekly_targets = models.JSONField(default=get_default_weekly_targets)
     created_at = models.DateTimeField(default=timezone.now, editable=False)
 
     class Meta:

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from apps.core.routers import create_router
+from apps.handover.views import AdminUserViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("admin/users", AdminUserViewSet)
+
+urlpatterns = router.urls

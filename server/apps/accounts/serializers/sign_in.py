@@ -7,15 +7,23 @@ from apps.core.serializers import ApiSerializer
 MAX_PASSWORD_LENGTH = 128
 
 
+class PasswordField(serializers.CharField):
+    def __init__(self) -> None:
+        super().__init__(max_length=MAX_PASSWORD_LENGTH, trim_whitespace=False)
+
+
 class CompanyCodeSerializer(ApiSerializer):
     code = serializers.CharField(max_length=MAX_TEXT_LENGTH, write_only=True)
     name = serializers.CharField(read_only=True)
 
 
-class LoginSerializer(ApiSerializer):
+class AccountSerializer(ApiSerializer):
     company_code = serializers.CharField(max_length=MAX_TEXT_LENGTH)
     email = serializers.EmailField(max_length=254)
-    password = serializers.CharField(max_length=MAX_PASSWORD_LENGTH, trim_whitespace=False)
+
+
+class LoginSerializer(AccountSerializer):
+    password = PasswordField()
 
 
 class RefreshTokenSerializer(ApiSerializer):

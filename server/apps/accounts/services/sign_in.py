@@ -22,11 +22,20 @@ def validate_email_domain(company: Company, email: str) -> None:
         raise EmailDomainNotAllowedError
 
 
-def authenticate_user(company_code: str, email: str, password: str) -> User:
+def find_active_user(company_code: str, email: str) -> User | None:
+    """Set the company of `company_code` for this transaction, and look up `email` in it.
+
+    The row is locked, so that no session starts during a password change or a deactivation.
+    """
     company = get_company_by_code(company_code)
     validate_email_domain(company, email)
     set_current_company(company.id)
-    user = User.objects.filter(email=email.lower(), active=True).first()
+    users = User.objects.select_for_update(no_key=True)
+    return users.filter(email=email.lower(), active=True).first()
+
+
+def authenticate_user(company_code: str, email: str, password: str) -> User:
+    user = find_active_user(company_code, email)
     if user is None:
         # Hash the password anyway, so that the response time does not reveal unknown accounts.
         make_password(password)

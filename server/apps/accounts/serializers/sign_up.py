@@ -1,0 +1,26 @@
+from rest_framework import serializers
+
+from apps.accounts.serializers.sign_in import PasswordField
+from apps.core.fields import validate_time_zone
+from apps.core.models import MAX_TEXT_LENGTH
+from apps.core.serializers import ApiSerializer
+
+
+class SignUpAvailabilitySerializer(ApiSerializer):
+    is_available = serializers.BooleanField()
+
+
+class SignUpSerializer(ApiSerializer):
+    company_name = serializers.CharField(max_length=MAX_TEXT_LENGTH)
+    time_zone = serializers.CharField(validators=[validate_time_zone])
+    full_name = serializers.CharField(max_length=MAX_TEXT_LENGTH)
+    email = serializers.EmailField(max_length=254)
+    password = PasswordField()
+
+
+class SignUpTokenSerializer(ApiSerializer):
+    sign_up_token = serializers.CharField(max_length=4096)
+
+
+class SignUpConfirmationSerializer(SignUpSerializer, SignUpTokenSerializer):
+    confirmation_code = serializers.CharField(max_length=MAX_TEXT_LENGTH)
