@@ -99,6 +99,7 @@ CELERY_BEAT_SCHEDULE = {
 
 # Push
 PUSH_RELAY_URL = env.str("PUSH_RELAY_URL", default="")
+PUSH_IOS_BUNDLE_ID = env.str("PUSH_IOS_BUNDLE_ID", default="app.benchline")
 
 # Mail
 vars().update(env.email_url("EMAIL_URL", default="smtp://localhost:25"))
