@@ -3,6 +3,50 @@ info:
   title: Benchline API
   version: 1.0.0
 paths:
+  /admin/company:
+    get:
+      operationId: admin_company_retrieve
+      tags:
+      - admin
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Company'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: admin_company_partial_update
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCompanyRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Company'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /admin/offices:
     get:
       operationId: admin_offices_list
@@ -134,6 +178,199 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /admin/users:
+    get:
+      operationId: admin_users_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: role
+        schema:
+          type: string
+          x-spec-enum-id: a66040a8dced984f
+          enum:
+          - admin
+          - bench_sales
+          - support
+          - tech_recruiter
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - active
+          - deactivated
+          - invited
+      tags:
+      - admin
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAdminUserList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: admin_users_create
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitedUserRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitedUser'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitedUser'
+          description: The stored row, on a replay.
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /admin/users/{id}:
+    get:
+      operationId: admin_users_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminUser'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: admin_users_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUserUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminUser'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /admin/users/{id}/open-work:
+    get:
+      operationId: admin_users_open_work_retrieve
+      description: Counts the rows that a handover from this user would move.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpenWork'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /admin/users/{id}/resend-invite:
+    post:
+      operationId: admin_users_resend_invite_create
+      description: Issues a new invite code, which replaces the earlier one.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitedUser'
+          description: ''
         4XX:
           description: A refusal.
           content:
@@ -395,6 +632,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /auth/accept-invite:
+    post:
+      operationId: auth_accept_invite_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AcceptInviteRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/company-code:
     post:
       operationId: auth_company_code_create
@@ -415,6 +678,30 @@ paths:
               schema:
                 $ref: '#/components/schemas/CompanyCode'
           description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/forgot-password:
+    post:
+      operationId: auth_forgot_password_create
+      description: Mails a reset code. The response is the same whether or not the
+        account exists.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: A refusal.
           content:
@@ -488,6 +775,105 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/reset-password:
+    post:
+      operationId: auth_reset_password_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResetPasswordRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sign-up:
+    get:
+      operationId: auth_sign_up_retrieve
+      tags:
+      - auth
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignUpAvailability'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: auth_sign_up_create
+      description: Validates the details and mails a confirmation code.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignUpToken'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sign-up/confirm:
+    post:
+      operationId: auth_sign_up_confirm_create
+      description: Creates the company and signs its admin in.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpConfirmationRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
           description: ''
         4XX:
           description: A refusal.
@@ -1083,6 +1469,30 @@ paths:
               schema:
                 $ref: '#/components/schemas/PendingCount'
           description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /diagnostics:
+    post:
+      operationId: diagnostics_create
+      description: Writes a crash report to the server's log.
+      tags:
+      - diagnostics
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DiagnosticReportRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      - {}
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: A refusal.
           content:
@@ -1787,6 +2197,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/password:
+    post:
+      operationId: me_password_create
+      description: Ends every session of the caller except the current one.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangePasswordRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/push-token:
     post:
       operationId: me_push_token_create
@@ -2367,6 +2800,50 @@ paths:
                 type: string
 components:
   schemas:
+    AcceptInviteRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        companyCode:
+          type: string
+          minLength: 1
+          maxLength: 120
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        inviteCode:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - companyCode
+      - email
+      - inviteCode
+      - password
+    AccountRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        companyCode:
+          type: string
+          minLength: 1
+          maxLength: 120
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - companyCode
+      - email
     ActivityCounts:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -2492,6 +2969,73 @@ components:
       - name
       - radiusM
       - timeZone
+    AdminUser:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        fullName:
+          type: string
+          maxLength: 120
+        role:
+          enum:
+          - bench_sales
+          - tech_recruiter
+          - support
+          - admin
+          type: string
+          x-spec-enum-id: a66040a8dced984f
+        officeId:
+          type: string
+          format: uuid
+          nullable: true
+        officeName:
+          type: string
+          readOnly: true
+          nullable: true
+        weeklySubmissionTarget:
+          type: integer
+          maximum: 1000
+          minimum: 0
+          nullable: true
+          description: Send null to follow the company's target for the role.
+        hasCustomTarget:
+          type: boolean
+          readOnly: true
+        active:
+          type: boolean
+        inviteStatus:
+          enum:
+          - accepted
+          - pending
+          - expired
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - companyId
+      - createdAt
+      - email
+      - fullName
+      - hasCustomTarget
+      - id
+      - inviteStatus
+      - officeName
+      - role
     Attendance:
       type: object
       description: The ModelSerializer counterpart of ApiSerializer.
@@ -2972,6 +3516,22 @@ components:
       - location
       - skills
       - visa
+    ChangePasswordRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        currentPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - currentPassword
+      - password
     Colleague:
       type: object
       description: The ModelSerializer counterpart of ApiSerializer.
@@ -3018,8 +3578,10 @@ components:
           type: array
           items:
             type: string
-            title: Allowed domains
+            pattern: ^[a-zA-Z0-9](?:[a-zA-Z0-9-]{0,61}[a-zA-Z0-9])?(?:\.(?!-)[a-zA-Z0-9-]{1,63}(?<!-))*\.(?!-)(?:[a-zA-Z0-9-]{2,63})(?<!-)\.?$
             maxLength: 253
+          maxItems: 20
+          minItems: 1
         timeZone:
           type: string
           maxLength: 64
@@ -3029,6 +3591,8 @@ components:
           minimum: 0
         pointWeights:
           $ref: '#/components/schemas/PointWeights'
+        weeklyTargets:
+          $ref: '#/components/schemas/WeeklyTargets'
         createdAt:
           type: string
           format: date-time
@@ -3041,6 +3605,7 @@ components:
       - name
       - pointWeights
       - timeZone
+      - weeklyTargets
     CompanyCode:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -3291,6 +3856,47 @@ components:
           type: string
           default: ''
           maxLength: 500
+    DiagnosticReportRequest:
+      type: object
+      description: No field takes free text, because an error message can quote record
+        data.
+      properties:
+        errorName:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_.-]{1,60}$
+        frames:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[A-Za-z0-9_.$<>?]{1,80}:[0-9]{1,9}:[0-9]{1,9}$
+          description: Stack frames as function:line:column.
+          maxItems: 30
+        isFatal:
+          type: boolean
+        screenName:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_.-]{1,60}$
+        appVersion:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_.-]{1,60}$
+        platform:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_.-]{1,60}$
+        osVersion:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_.-]{1,60}$
+      required:
+      - appVersion
+      - errorName
+      - frames
+      - isFatal
+      - platform
     DuplicateCheck:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -3596,6 +4202,117 @@ components:
       required:
       - candidateIds
       - name
+    InvitedUser:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        fullName:
+          type: string
+          maxLength: 120
+        role:
+          enum:
+          - bench_sales
+          - tech_recruiter
+          - support
+          - admin
+          type: string
+          x-spec-enum-id: a66040a8dced984f
+        officeId:
+          type: string
+          format: uuid
+          nullable: true
+        officeName:
+          type: string
+          readOnly: true
+          nullable: true
+        weeklySubmissionTarget:
+          type: integer
+          maximum: 1000
+          minimum: 0
+          nullable: true
+          description: Send null to follow the company's target for the role.
+        hasCustomTarget:
+          type: boolean
+          readOnly: true
+        active:
+          type: boolean
+        inviteStatus:
+          enum:
+          - accepted
+          - pending
+          - expired
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        inviteCode:
+          type: string
+          readOnly: true
+          nullable: true
+          description: 'Returned once: null on a replay.'
+      required:
+      - companyId
+      - createdAt
+      - email
+      - fullName
+      - hasCustomTarget
+      - inviteCode
+      - inviteStatus
+      - officeName
+      - role
+    InvitedUserRequest:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        role:
+          enum:
+          - bench_sales
+          - tech_recruiter
+          - support
+          - admin
+          type: string
+          x-spec-enum-id: a66040a8dced984f
+        officeId:
+          type: string
+          format: uuid
+          nullable: true
+        weeklySubmissionTarget:
+          type: integer
+          maximum: 1000
+          minimum: 0
+          nullable: true
+          description: Send null to follow the company's target for the role.
+        active:
+          type: boolean
+      required:
+      - email
+      - fullName
+      - role
     Leave:
       type: object
       description: The ModelSerializer counterpart of ApiSerializer.
@@ -3942,6 +4659,18 @@ components:
       - name
       - radiusM
       - timeZone
+    OpenWork:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        candidateCount:
+          type: integer
+        interviewCount:
+          type: integer
+      required:
+      - candidateCount
+      - interviewCount
     PaginatedAdminOfficeList:
       type: object
       required:
@@ -3952,6 +4681,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AdminOffice'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedAdminUserList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AdminUser'
         next:
           type: string
           format: uri
@@ -4304,6 +5047,35 @@ components:
           type: string
           format: uuid
           writeOnly: true
+    PatchedCompanyRequest:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        allowedDomains:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[a-zA-Z0-9](?:[a-zA-Z0-9-]{0,61}[a-zA-Z0-9])?(?:\.(?!-)[a-zA-Z0-9-]{1,63}(?<!-))*\.(?!-)(?:[a-zA-Z0-9-]{2,63})(?<!-)\.?$
+            maxLength: 253
+          maxItems: 20
+          minItems: 1
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        weekStartsOn:
+          type: integer
+          maximum: 6
+          minimum: 0
+        pointWeights:
+          $ref: '#/components/schemas/PointWeightsRequest'
+        weeklyTargets:
+          $ref: '#/components/schemas/WeeklyTargetsRequest'
     PatchedHotlistRequest:
       type: object
       description: Base for a SyncedModel. Meta.fields must list id, updated_at and
@@ -4398,6 +5170,45 @@ components:
           type: string
           format: uuid
           writeOnly: true
+    PatchedUserUpdateRequest:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        role:
+          enum:
+          - bench_sales
+          - tech_recruiter
+          - support
+          - admin
+          type: string
+          x-spec-enum-id: a66040a8dced984f
+        officeId:
+          type: string
+          format: uuid
+          nullable: true
+        weeklySubmissionTarget:
+          type: integer
+          maximum: 1000
+          minimum: 0
+          nullable: true
+          description: Send null to follow the company's target for the role.
+        active:
+          type: boolean
+        successorId:
+          type: string
+          format: uuid
+          writeOnly: true
+          nullable: true
+          description: Takes over the open work that the user can no longer hold.
     PendingCount:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -4556,6 +5367,27 @@ components:
       - userId
       - vendorName
     PointWeights:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        submission:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        interview:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        placement:
+          type: integer
+          maximum: 1000
+          minimum: 0
+      required:
+      - interview
+      - placement
+      - submission
+    PointWeightsRequest:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
         stays snake_case.
@@ -4812,6 +5644,33 @@ components:
           maxLength: 1024
       required:
       - refreshToken
+    ResetPasswordRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        companyCode:
+          type: string
+          minLength: 1
+          maxLength: 120
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        resetCode:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - companyCode
+      - email
+      - password
+      - resetCode
     Resume:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -4902,6 +5761,97 @@ components:
       - accessToken
       - refreshToken
       - user
+    SignUpAvailability:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        isAvailable:
+          type: boolean
+      required:
+      - isAvailable
+    SignUpConfirmationRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        companyName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        timeZone:
+          type: string
+          minLength: 1
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        signUpToken:
+          type: string
+          minLength: 1
+          maxLength: 4096
+        confirmationCode:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - companyName
+      - confirmationCode
+      - email
+      - fullName
+      - password
+      - signUpToken
+      - timeZone
+    SignUpRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        companyName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        timeZone:
+          type: string
+          minLength: 1
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - companyName
+      - email
+      - fullName
+      - password
+      - timeZone
+    SignUpToken:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        signUpToken:
+          type: string
+          maxLength: 4096
+      required:
+      - signUpToken
     SkillList:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -5325,6 +6275,36 @@ components:
       required:
       - count
       - startDate
+    WeeklyTargets:
+      type: object
+      description: The keys are role values.
+      properties:
+        bench_sales:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        tech_recruiter:
+          type: integer
+          maximum: 1000
+          minimum: 0
+      required:
+      - bench_sales
+      - tech_recruiter
+    WeeklyTargetsRequest:
+      type: object
+      description: The keys are role values.
+      properties:
+        bench_sales:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        tech_recruiter:
+          type: integer
+          maximum: 1000
+          minimum: 0
+      required:
+      - bench_sales
+      - tech_recruiter
   securitySchemes:
     jwtAuth:
       type: http

@@ -1,0 +1,15 @@
+from django.db import migrations, models
+
+import apps.companies.models
+
+
+class Migration(migrations.Migration):
+    dependencies = [("companies", "0002_remove_office_companies_office_isolation_and_more")]
+
+    operations = [
+        migrations.AddField(
+            model_name="company",
+            name="weekly_targets",
+            field=models.JSONField(default=apps.companies.models.get_default_weekly_targets),
+        ),
+    ]
