@@ -13,7 +13,7 @@ import apps.core.isolation
 class Migration(migrations.Migration):
     dependencies = [
         ("accounts", "0001_initial"),
-        ("companies", "0003_feedback_and_push_tokens"),
+        ("companies", "0001_initial"),
         ("notifications", "0001_initial"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]
