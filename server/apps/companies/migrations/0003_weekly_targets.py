@@ -4,7 +4,7 @@ import apps.companies.models
 
 
 class Migration(migrations.Migration):
-    dependencies = [("companies", "0002_remove_office_companies_office_isolation_and_more")]
+    dependencies = [("companies", "0002_reminders_and_indexes")]
 
     operations = [
         migrations.AddField(
