@@ -3,12 +3,15 @@ from typing import Any
 
 from django.core.asgi import get_asgi_application
 
+from apps.core.body_limit import limit_body_size
+
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 django_application = get_asgi_application()
 
 
 async def application(scope: dict[str, Any], receive: Any, send: Any) -> None:
+    receive = limit_body_size(scope, receive, send)
     # ASGIHandler.__call__ reserves one thread for the lifetime of a request. Event streams call
     # handle() directly, so that all of them share one thread.
     if scope["type"] == "http" and scope["path"] == "/events":
