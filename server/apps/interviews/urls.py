@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from apps.core.routers import create_router
+from apps.interviews.views import InterviewViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("interviews", InterviewViewSet)
+
+urlpatterns = router.urls

@@ -1,0 +1,51 @@
+from uuid import UUID
+
+from django.db import models
+from django.utils import timezone
+from django_filters import rest_framework as filters
+
+from apps.accounts.models import User
+from apps.candidates.models import Candidate
+from apps.core.errors import RowNotFoundError
+from apps.core.filters import ApiFilterSet, VisibleRowFilter
+from apps.interviews.models import InterviewOutcome, InterviewQuerySet, InterviewRound
+from apps.submissions.filters import CompanyDateFilter
+from apps.submissions.models import Submission
+
+
+class InterviewPeriod(models.TextChoices):
+    UPCOMING = "upcoming"
+    PAST = "past"
+
+
+class InterviewFilterSet(ApiFilterSet):
+    period = filters.ChoiceFilter(choices=InterviewPeriod.choices, method="filter_by_period")
+    candidate_id = VisibleRowFilter(Candidate)
+    submission_id = VisibleRowFilter(Submission)
+    user_id = filters.UUIDFilter(
+        method="filter_by_user", help_text="The recruiter or the support person."
+    )
+    date_from = CompanyDateFilter(field_name="starts_at", lookup_expr="gte")
+    date_to = CompanyDateFilter(field_name="starts_at", lookup_expr="lt")
+    round = filters.MultipleChoiceFilter(choices=InterviewRound.choices, distinct=False)
+    outcome = filters.MultipleChoiceFilter(choices=InterviewOutcome.choices, distinct=False)
+    needs_outcome = filters.BooleanFilter(method="filter_needing_outcome")
+
+    def filter_by_period(
+        self, interviews: InterviewQuerySet, name: str, period: str
+    ) -> InterviewQuerySet:
+        if period == InterviewPeriod.PAST:
+            return interviews.filter(starts_at__lt=timezone.now())
+        return interviews.filter(starts_at__gte=timezone.now())
+
+    def filter_by_user(
+        self, interviews: InterviewQuerySet, name: str, user_id: UUID
+    ) -> InterviewQuerySet:
+        if not User.objects.filter_visible_rows(self.request.user).filter(pk=user_id).exists():
+            raise RowNotFoundError
+        return interviews.filter_by_participant(user_id)
+
+    def filter_needing_outcome(
+        self, interviews: InterviewQuerySet, name: str, needs_outcome: bool
+    ) -> InterviewQuerySet:
+        return interviews.filter_needing_outcome() if needs_outcome else interviews
