@@ -1934,6 +1934,244 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /interviews:
+    get:
+      operationId: interviews_list
+      description: Upcoming interviews are listed earliest first, and all others latest
+        first.
+      parameters:
+      - in: query
+        name: candidateId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: needsOutcome
+        schema:
+          type: boolean
+      - in: query
+        name: outcome
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: f79cadf2d2fd4106
+            enum:
+            - cancelled
+            - cleared
+            - no_show
+            - rejected
+            - rescheduled
+            - scheduled
+        explode: true
+        style: form
+      - in: query
+        name: period
+        schema:
+          type: string
+          enum:
+          - past
+          - upcoming
+      - in: query
+        name: round
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: bf2653c9e7ee7fc5
+            enum:
+            - client
+            - final
+            - r1
+            - r2
+            - r3
+            - screening
+        explode: true
+        style: form
+      - in: query
+        name: submissionId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        description: The recruiter or the support person.
+      tags:
+      - interviews
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInterviewList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: interviews_create
+      tags:
+      - interviews
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InterviewRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Interview'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Interview'
+          description: The stored row, on a replay.
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /interviews/{id}:
+    get:
+      operationId: interviews_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - interviews
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Interview'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: interviews_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - interviews
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedInterviewRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Interview'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /interviews/clashes:
+    get:
+      operationId: interviews_clashes_retrieve
+      description: Whether the candidate and the support person are free for an interview.
+      parameters:
+      - in: query
+        name: candidateId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: durationMinutes
+        schema:
+          type: integer
+          maximum: 480
+          minimum: 5
+        required: true
+      - in: query
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: The interview that is being edited.
+      - in: query
+        name: startsAt
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: supportUserId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - interviews
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InterviewClashes'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /leave:
     get:
       operationId: leave_list
@@ -4202,6 +4440,223 @@ components:
       required:
       - candidateIds
       - name
+    Interview:
+      type: object
+      description: Base for a SyncedModel. Meta.fields must list id, updated_at and
+        write_id.
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+          description: The recruiter.
+        supportUserId:
+          type: string
+          format: uuid
+          nullable: true
+        candidateId:
+          type: string
+          format: uuid
+          description: Ignored in an edit.
+        candidateName:
+          type: string
+          readOnly: true
+        submissionId:
+          type: string
+          format: uuid
+          nullable: true
+        client:
+          type: string
+          maxLength: 120
+        vendorName:
+          type: string
+          maxLength: 120
+        round:
+          enum:
+          - screening
+          - r1
+          - r2
+          - r3
+          - final
+          - client
+          type: string
+          x-spec-enum-id: bf2653c9e7ee7fc5
+        startsAt:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+          maxLength: 64
+        durationMinutes:
+          type: integer
+          maximum: 480
+          minimum: 5
+        mode:
+          enum:
+          - phone
+          - video
+          - onsite
+          type: string
+          x-spec-enum-id: a481a4d0711debe1
+        meetingUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+        note:
+          type: string
+          maxLength: 4000
+        outcome:
+          enum:
+          - scheduled
+          - cleared
+          - rejected
+          - no_show
+          - rescheduled
+          - cancelled
+          type: string
+          x-spec-enum-id: f79cadf2d2fd4106
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - candidateId
+      - candidateName
+      - client
+      - companyId
+      - createdAt
+      - mode
+      - round
+      - startsAt
+      - timeZone
+      - userId
+    InterviewClashes:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        isCandidateBusy:
+          type: boolean
+        candidateInterview:
+          allOf:
+          - $ref: '#/components/schemas/Interview'
+          nullable: true
+          description: The first overlapping interview that the caller may see.
+        supportAvailability:
+          enum:
+          - free
+          - busy
+          - away
+          - null
+          type: string
+          x-spec-enum-id: a7bdb1e2d83ad261
+          nullable: true
+      required:
+      - candidateInterview
+      - isCandidateBusy
+      - supportAvailability
+    InterviewRequest:
+      type: object
+      description: Base for a SyncedModel. Meta.fields must list id, updated_at and
+        write_id.
+      properties:
+        id:
+          type: string
+          format: uuid
+        supportUserId:
+          type: string
+          format: uuid
+          nullable: true
+        candidateId:
+          type: string
+          format: uuid
+          description: Ignored in an edit.
+        submissionId:
+          type: string
+          format: uuid
+          nullable: true
+        client:
+          type: string
+          minLength: 1
+          maxLength: 120
+        vendorName:
+          type: string
+          maxLength: 120
+        round:
+          enum:
+          - screening
+          - r1
+          - r2
+          - r3
+          - final
+          - client
+          type: string
+          x-spec-enum-id: bf2653c9e7ee7fc5
+        startsAt:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        durationMinutes:
+          type: integer
+          maximum: 480
+          minimum: 5
+        mode:
+          enum:
+          - phone
+          - video
+          - onsite
+          type: string
+          x-spec-enum-id: a481a4d0711debe1
+        meetingUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+        note:
+          type: string
+          maxLength: 4000
+        outcome:
+          enum:
+          - scheduled
+          - cleared
+          - rejected
+          - no_show
+          - rescheduled
+          - cancelled
+          type: string
+          x-spec-enum-id: f79cadf2d2fd4106
+        updatedAt:
+          type: string
+          format: date-time
+        writeId:
+          type: string
+          format: uuid
+          writeOnly: true
+      required:
+      - candidateId
+      - client
+      - mode
+      - round
+      - startsAt
+      - timeZone
     InvitedUser:
       type: object
       description: The ModelSerializer counterpart of ApiSerializer.
@@ -4783,6 +5238,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedInterviewList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Interview'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedLeaveList:
       type: object
       required:
@@ -5094,6 +5563,84 @@ components:
             type: string
             format: uuid
           maxItems: 100
+        updatedAt:
+          type: string
+          format: date-time
+        writeId:
+          type: string
+          format: uuid
+          writeOnly: true
+    PatchedInterviewRequest:
+      type: object
+      description: Base for a SyncedModel. Meta.fields must list id, updated_at and
+        write_id.
+      properties:
+        id:
+          type: string
+          format: uuid
+        supportUserId:
+          type: string
+          format: uuid
+          nullable: true
+        submissionId:
+          type: string
+          format: uuid
+          nullable: true
+        client:
+          type: string
+          minLength: 1
+          maxLength: 120
+        vendorName:
+          type: string
+          maxLength: 120
+        round:
+          enum:
+          - screening
+          - r1
+          - r2
+          - r3
+          - final
+          - client
+          type: string
+          x-spec-enum-id: bf2653c9e7ee7fc5
+        startsAt:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        durationMinutes:
+          type: integer
+          maximum: 480
+          minimum: 5
+        mode:
+          enum:
+          - phone
+          - video
+          - onsite
+          type: string
+          x-spec-enum-id: a481a4d0711debe1
+        meetingUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+        note:
+          type: string
+          maxLength: 4000
+        outcome:
+          enum:
+          - scheduled
+          - cleared
+          - rejected
+          - no_show
+          - rescheduled
+          - cancelled
+          type: string
+          x-spec-enum-id: f79cadf2d2fd4106
         updatedAt:
           type: string
           format: date-time

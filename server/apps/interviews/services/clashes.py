@@ -16,13 +16,8 @@ class Availability(models.TextChoices):
 
 
 def is_on_leave(user: User, instant: datetime) -> bool:
-    if user.office:
-        work_date = calculate_work_date(user.office, instant)
-    else:
-        work_date = instant.astimezone(user.company.zone_info).date()
-    return user.leave_requests.filter(
-        status="approved", start_date__lte=work_date, end_date__gte=work_date
-    ).exists()
+    work_date = instant.astimezone(user.company.zone_info).date()
+    return user.leave_requests.filter_approved().filter_overlapping(work_date, work_date).exists()
 
 
 def get_support_availability(

@@ -33,9 +33,11 @@ def format_start_time(interview: Interview) -> str:
     return f"{start_time:%b %-d, %-I:%M %p} {abbreviation}"
 
 
-def notify_about_interview(recipients: Iterable[User], interview: Interview, title: str) -> None:
+def notify_about_interview(
+    recipients: Iterable[User], interview: Interview, title: str, notice_key: str = ""
+) -> None:
     notify_users(
-        [recipient for recipient in recipients if recipient.active],
+        recipients,
         kind=NotificationKind.INTERVIEW,
         title=title,
         body=" · ".join(
@@ -43,6 +45,7 @@ def notify_about_interview(recipients: Iterable[User], interview: Interview, tit
         ),
         target_type="interview",
         target_id=interview.id,
+        notice_key=notice_key,
     )
 
 

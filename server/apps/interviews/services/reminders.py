@@ -26,6 +26,8 @@ def send_reminders(interviews: InterviewQuerySet) -> int:
         minute_count = ceil((interview.starts_at - now) / timedelta(minutes=1))
         unit = "minute" if minute_count == 1 else "minutes"
         title = f"Interview in {minute_count} {unit}"
-        notify_about_interview(interview.participants, interview, title)
+        # The phone schedules its own reminder under the same key, and shows only one of them.
+        notice_key = f"reminder:{interview.id}:{int(interview.starts_at.timestamp())}"
+        notify_about_interview(interview.participants, interview, title, notice_key)
         save_changes(interview, {"reminded_starts_at": interview.starts_at})
     return len(due_interviews)
