@@ -5,28 +5,22 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
 
-import { connectQueryManagers, createQueryClient } from "./api/queryClient";
-import { configureTransport } from "./api/transport";
+import { connectQueryManagers } from "./api/queryClient";
 import { ToastHost } from "./components";
 import { AppearanceProvider } from "./features/appearance";
 import { ErrorBoundary } from "./features/diagnostics";
 import { restoreSession } from "./features/session";
 import { RootNavigator } from "./navigators/RootNavigator";
-import { createStore } from "./redux/store";
+import { createRuntime } from "./runtime";
 import { ServicesContext } from "./services";
 
-function createRuntime(services) {
-  configureTransport(services);
-  const queryClient = createQueryClient();
-  return { queryClient, store: createStore({ services, queryClient }) };
-}
-
 export function App({ services }) {
-  const [{ queryClient, store }] = useState(() => createRuntime(services));
+  const [{ queryClient, store, offlineData }] = useState(() => createRuntime(services));
   useEffect(() => connectQueryManagers(services.network), [services]);
   useEffect(() => {
     store.dispatch(restoreSession());
-  }, [store]);
+    return offlineData.closeData;
+  }, [offlineData, store]);
 
   return (
     <GestureHandlerRootView>

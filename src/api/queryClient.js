@@ -4,7 +4,8 @@ import { AppState } from "react-native";
 export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {
-      queries: { staleTime: 30_000, retry: false },
+      // The persisted cache evicts queries. One that sets a finite gcTime is never persisted.
+      queries: { staleTime: 30_000, gcTime: Infinity, retry: false },
       // Offline, a mutation fails at once instead of running later without the user's knowledge.
       mutations: { networkMode: "always" },
     },

@@ -1,5 +1,5 @@
 // The Date header has whole seconds, and the server renews it once a second.
-const MAX_HEADER_AGE_MS = 2000;
+export const MAX_CLOCK_ERROR_MS = 2000;
 
 const listeners = new Set();
 let offsetMs = null;
@@ -17,7 +17,7 @@ export function recordServerDate(dateHeader, sentAtMs) {
   const serverTimeMs = Date.parse(dateHeader);
   if (Number.isNaN(serverTimeMs)) return;
   const minOffsetMs = serverTimeMs - Date.now();
-  const maxOffsetMs = serverTimeMs + MAX_HEADER_AGE_MS - sentAtMs;
+  const maxOffsetMs = serverTimeMs + MAX_CLOCK_ERROR_MS - sentAtMs;
   const nextOffsetMs = Math.min(Math.max(offsetMs ?? 0, minOffsetMs), maxOffsetMs);
   if (nextOffsetMs === offsetMs) return;
   offsetMs = nextOffsetMs;

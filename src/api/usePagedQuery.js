@@ -6,15 +6,19 @@ function getNextCursor(page) {
   return page.next && new URL(page.next).searchParams.get("cursor");
 }
 
-/** An infinite query over `fetchPage({ ...filters, cursor })`, with its `rows` in one array. */
-export function usePagedQuery({ queryKey, filters = {}, fetchPage, ...queryOptions }) {
-  const query = useInfiniteQuery({
+export function createPagedQueryOptions({ queryKey, filters = {}, fetchPage, ...queryOptions }) {
+  return {
     queryKey: [...queryKey, filters],
     queryFn: ({ pageParam }) => fetchPage({ ...filters, cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: getNextCursor,
     ...queryOptions,
-  });
+  };
+}
+
+/** An infinite query over `fetchPage({ ...filters, cursor })`, with its `rows` in one array. */
+export function usePagedQuery(options) {
+  const query = useInfiniteQuery(createPagedQueryOptions(options));
   const rows = useMemo(() => query.data?.pages.flatMap((page) => page.results) ?? [], [query.data]);
   return { ...query, rows };
 }

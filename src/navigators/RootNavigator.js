@@ -5,13 +5,15 @@ import { useTheme } from "../assets/theme";
 import { ConfirmationProvider } from "../components";
 import { useSessionState } from "../features/session";
 import { navigationRef } from "../helpers/navigationRef";
+import { BiometricUnlockScreen } from "../screens/unlock/BiometricUnlockScreen";
 import { SignedInStack } from "./SignedInStack";
 import { SignedOutStack } from "./SignedOutStack";
 
 export function RootNavigator() {
-  const { isRestored, user } = useSessionState();
+  const { isRestored, lockedUser, user } = useSessionState();
   const { colors, isDark } = useTheme();
   if (!isRestored) return null;
+  if (lockedUser) return <BiometricUnlockScreen user={lockedUser} />;
 
   const navigationTheme = {
     ...DefaultTheme,

@@ -1,11 +1,12 @@
 import { configureStore } from "@reduxjs/toolkit";
 
 import { sessionReducer } from "./sessionSlice";
+import { writeQueueReducer } from "./writeQueueSlice";
 
 /** Thunks receive `dependencies` as their third argument. */
 export function createStore(dependencies) {
   return configureStore({
-    reducer: { session: sessionReducer },
+    reducer: { session: sessionReducer, writeQueue: writeQueueReducer },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ thunk: { extraArgument: dependencies } }),
   });

@@ -1,4 +1,11 @@
 export { useCurrentUser, useSessionState } from "./hooks/useCurrentUser";
 export { useCurrentUserRefresh } from "./hooks/useCurrentUserRefresh";
 export { useSignOut } from "./hooks/useSignOut";
-export { restoreSession, selectCompany, startSession } from "./lib/sessionLifecycle";
+export {
+  endSession,
+  openSession,
+  restoreSession,
+  selectCompany,
+  startSession,
+} from "./lib/sessionLifecycle";
+export { createTokenStorage } from "./lib/tokenStorage";

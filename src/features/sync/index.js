@@ -1,3 +1,11 @@
+export { QueuedWriteCard } from "./components/QueuedWriteCard";
 export { RecordStatusBadge } from "./components/RecordStatusBadge";
+export { RetryNotice } from "./components/RetryNotice";
+export { SyncBanner } from "./components/SyncBanner";
+export { SyncMenuBadge } from "./components/SyncMenuBadge";
+export { useRecordPrefetch } from "./hooks/useRecordPrefetch";
 export { useRecord, useRecordList } from "./hooks/useRecords";
 export { useRecordWriter } from "./hooks/useRecordWriter";
+export { useSyncStatus } from "./hooks/useSyncStatus";
+export { createOfflineData } from "./lib/offlineData";
+export { iterateSendableWrites } from "./lib/queuedWrites";

@@ -1,8 +1,9 @@
-import { focusManager, onlineManager, useQueryClient } from "@tanstack/react-query";
+import { focusManager, useQueryClient } from "@tanstack/react-query";
 import { createContext, useEffect, useState, useSyncExternalStore } from "react";
 
 import { openEventStream } from "../../../api/eventStream";
 import { invalidateTopics } from "../../../api/queryClient";
+import { useIsOnline } from "../../../api/useIsOnline";
 import { useServices } from "../../../services";
 import { createTopicBatcher } from "../lib/topicBatcher";
 
@@ -15,7 +16,7 @@ export function LiveUpdatesProvider({ children }) {
   const services = useServices();
   const queryClient = useQueryClient();
   const [isLive, setIsLive] = useState(false);
-  const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  const isOnline = useIsOnline();
   const isFocused = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const isActive = isOnline && isFocused;
 

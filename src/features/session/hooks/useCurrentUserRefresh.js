@@ -11,6 +11,8 @@ export function useCurrentUserRefresh() {
   const { data: user } = useQuery({
     queryKey: ["users", "current"],
     queryFn: fetchCurrentUser,
+    // The session stores the user itself, and a persisted query could be older.
+    gcTime: 0,
     meta: { topics: ["company", "offices"] },
   });
   useEffect(() => {

@@ -3,84 +3,119 @@ import { getCredentials, setCredentials } from "../../../api/httpClient";
 import {
   companySelected,
   sessionEnded,
+  sessionOpened,
   sessionRestored,
   userLoaded,
 } from "../../../redux/sessionSlice";
 import { postLogout } from "../api/sessionApi";
 
-const COMPANY_KEY = "company";
-const USER_KEY = "user";
-const REFRESH_TOKEN_KEY = "refreshToken";
+const COMPANY_ITEM_NAME = "company";
+const USER_ITEM_NAME = "user";
 
-function endSession(message) {
-  return async (dispatch, getState, { services, queryClient }) => {
+/** Erases the tokens and the cache. With `keepsQueue`, unsent writes await the user's return. */
+export function endSession({ message, keepsQueue }) {
+  return async (dispatch, getState, { services, storage, tokenStorage, offlineData }) => {
     setCredentials(null);
     dispatch(sessionEnded(message));
-    queryClient.clear();
-    await services.secureStorage.removeItem(REFRESH_TOKEN_KEY);
-    await services.secureStorage.removeItem(USER_KEY);
+    const deleteCachedFiles = async () => services.files.deleteCachedFiles();
+    // One failed removal must not prevent the others.
+    await Promise.allSettled([
+      tokenStorage.eraseToken(),
+      storage.removeItem(USER_ITEM_NAME),
+      offlineData.eraseData({ keepsQueue }),
+      deleteCachedFiles(),
+    ]);
   };
 }
 
 function activateTokens(tokens) {
-  return (dispatch, getState, { services }) => {
+  return (dispatch, getState, { tokenStorage }) => {
     const credentials = createCredentials({
       ...tokens,
       async onRotate(refreshToken) {
-        if (getCredentials() !== credentials) return;
-        await services.secureStorage.setItem(REFRESH_TOKEN_KEY, refreshToken);
+        if (getCredentials() === credentials) await tokenStorage.saveToken(refreshToken);
       },
-      onRevoke(error) {
-        if (getCredentials() === credentials) dispatch(endSession(error.message));
+      onRevoke({ code, message }) {
+        if (getCredentials() !== credentials) return;
+        dispatch(endSession({ message, keepsQueue: code !== "user_deactivated" }));
       },
     });
     setCredentials(credentials);
   };
 }
 
+/** Loads the cache and the write queue of `sessionState.user`, and then shows their workspace. */
+export function openSession(tokens, sessionState) {
+  return async (dispatch, getState, { offlineData }) => {
+    dispatch(activateTokens(tokens));
+    await offlineData.openData(sessionState.user, dispatch);
+    dispatch(sessionOpened(sessionState));
+    offlineData.getQueue().startSending();
+  };
+}
+
+/** Unreadable storage leads to Sign In, and erases nothing. */
 export function restoreSession() {
-  return async (dispatch, getState, { services }) => {
-    const company = JSON.parse(await services.secureStorage.getItem(COMPANY_KEY));
-    const refreshToken = await services.secureStorage.getItem(REFRESH_TOKEN_KEY);
-    const user = refreshToken && JSON.parse(await services.secureStorage.getItem(USER_KEY));
-    if (user) dispatch(activateTokens({ refreshToken }));
-    dispatch(sessionRestored({ company, user }));
+  return async (dispatch, getState, { storage, tokenStorage }) => {
+    const company = await storage.getItem(COMPANY_ITEM_NAME);
+    // The iOS keychain survives a reinstall and this item does not, so a token without it is unused.
+    const user = await storage.getItem(USER_ITEM_NAME);
+    if (user && (await tokenStorage.isLocked())) {
+      dispatch(sessionRestored({ company, lockedUser: user }));
+      return;
+    }
+    const refreshToken = user && (await tokenStorage.loadToken());
+    if (refreshToken) {
+      await dispatch(openSession({ refreshToken }, { user })).catch((error) =>
+        dispatch(sessionEnded(error.message)),
+      );
+    }
+    dispatch(sessionRestored({ company }));
   };
 }
 
 /** `company` is { code, name }. */
 export function selectCompany(company) {
-  return async (dispatch, getState, { services }) => {
-    await services.secureStorage.setItem(COMPANY_KEY, JSON.stringify(company));
+  return async (dispatch, getState, { storage }) => {
+    await storage.setItem(COMPANY_ITEM_NAME, company);
     dispatch(companySelected(company));
   };
 }
 
-/** Takes the response of /auth/login. */
-export function startSession({ accessToken, refreshToken, user }) {
-  return async (dispatch, getState, { services }) => {
+/** Takes the response of /auth/login. For the signed-in user, it only replaces the tokens. */
+export function startSession({ user, ...tokens }) {
+  return async (dispatch, getState, { storage, tokenStorage }) => {
+    if (getState().session.user?.id === user.id) {
+      dispatch(activateTokens(tokens));
+      await tokenStorage.saveToken(tokens.refreshToken);
+      return;
+    }
+    // Erase first, so that an interrupted sign-in never pairs `user` with another user's token.
+    await tokenStorage.eraseToken();
     await dispatch(selectCompany({ code: user.company.code, name: user.company.name }));
-    await services.secureStorage.setItem(USER_KEY, JSON.stringify(user));
-    await services.secureStorage.setItem(REFRESH_TOKEN_KEY, refreshToken);
-    dispatch(activateTokens({ accessToken, refreshToken }));
-    dispatch(userLoaded(user));
+    await storage.setItem(USER_ITEM_NAME, user);
+    await tokenStorage.saveToken(tokens.refreshToken);
+    await dispatch(openSession(tokens, { user, isPasswordSignIn: true }));
   };
 }
 
 export function updateCurrentUser(user) {
-  return async (dispatch, getState, { services, queryClient }) => {
+  return async (dispatch, getState, { services, storage, offlineData }) => {
     const previousUser = getState().session.user;
     if (previousUser?.id !== user.id) return;
-    if (previousUser.role !== user.role) queryClient.clear();
+    if (previousUser.role !== user.role) {
+      offlineData.resetCache(user);
+      services.files.deleteCachedFiles();
+    }
     dispatch(userLoaded(user));
-    await services.secureStorage.setItem(USER_KEY, JSON.stringify(user));
+    await storage.setItem(USER_ITEM_NAME, user);
   };
 }
 
 export function signOut() {
   return async (dispatch) => {
     const refreshToken = getCredentials().getRefreshToken();
-    await dispatch(endSession(null));
+    await dispatch(endSession({ message: null, keepsQueue: false }));
     // Sign-out must work offline. The erased token then expires on the server.
     await postLogout({ refreshToken }).catch(() => {});
   };

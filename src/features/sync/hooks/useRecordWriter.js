@@ -1,30 +1,20 @@
-import { useQueryClient } from "@tanstack/react-query";
+import { useDispatch } from "react-redux";
 
-import { httpClient } from "../../../api/httpClient";
-import { invalidateTopics } from "../../../api/queryClient";
-import { useServices } from "../../../services";
+import { createRecord, updateRecord } from "../lib/writeActions";
 
 /**
- * The one path for creating and editing the records of `resource`.
+ * The one path for creating and editing the records of `resource`. Both functions resolve once the
+ * write is stored on the device. `displayFields` are the values that the server derives and that
+ * the pending row needs.
  * @param {import("./useRecords").Resource} resource
  */
 export function useRecordWriter(resource) {
-  const { crypto } = useServices();
-  const queryClient = useQueryClient();
-  const topics = [resource.name, ...resource.linkedTopics];
+  const dispatch = useDispatch();
   return {
     /** Resolves to the id of the new record. */
-    async createRecord(fields) {
-      const metadata = { id: crypto.createId(), updatedAt: new Date().toISOString() };
-      await httpClient.post(`/${resource.name}`, { ...fields, ...metadata });
-      invalidateTopics(queryClient, topics);
-      return metadata.id;
-    },
-    async updateRecord(record, changes) {
-      if (Object.keys(changes).length === 0) return;
-      const metadata = { writeId: crypto.createId(), updatedAt: new Date().toISOString() };
-      await httpClient.patch(`/${resource.name}/${record.id}`, { ...changes, ...metadata });
-      invalidateTopics(queryClient, topics);
-    },
+    createRecord: (fields, displayFields) =>
+      dispatch(createRecord(resource, fields, displayFields)),
+    updateRecord: (record, changes, displayFields) =>
+      dispatch(updateRecord(resource, record, changes, displayFields)),
   };
 }

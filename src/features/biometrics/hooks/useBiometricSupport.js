@@ -1,0 +1,28 @@
+import { focusManager } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+
+import { useServices } from "../../../services";
+
+// `title` starts a sentence, and `label` is used inside one.
+const METHODS = {
+  faceId: { title: "Face ID", label: "Face ID", icon: "scan" },
+  touchId: { title: "Touch ID", label: "Touch ID", icon: "finger-print" },
+  fingerprint: { title: "Fingerprint unlock", label: "fingerprint", icon: "finger-print" },
+  face: { title: "Face unlock", label: "face recognition", icon: "scan" },
+  other: { title: "Biometric unlock", label: "biometrics", icon: "finger-print" },
+};
+const NO_SUPPORT = { method: "other", isAvailable: false };
+
+/** Returns the device's { title, label, icon, isAvailable }, or null until it has answered. */
+export function useBiometricSupport() {
+  const { biometrics } = useServices();
+  const [support, setSupport] = useState(null);
+  useEffect(() => {
+    const loadSupport = () =>
+      biometrics.getSupport().then(setSupport, () => setSupport(NO_SUPPORT));
+    loadSupport();
+    // The user may return from enrolling in Settings.
+    return focusManager.subscribe(loadSupport);
+  }, [biometrics]);
+  return support && { ...METHODS[support.method], isAvailable: support.isAvailable };
+}

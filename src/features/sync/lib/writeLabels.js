@@ -1,0 +1,56 @@
+import { isTargetGone } from "./queuedWrites";
+
+const RECORD_KINDS = {
+  candidates: { noun: "candidate", icon: "person", tone: "success", formName: "CandidateForm" },
+  submissions: {
+    noun: "submission",
+    icon: "paper-plane",
+    tone: "accent",
+    formName: "SubmissionForm",
+  },
+  interviews: { noun: "interview", icon: "calendar", tone: "violet", formName: "InterviewForm" },
+};
+const UNKNOWN_KIND = { noun: "record", icon: "document-text", tone: "neutral" };
+
+// The names that do not read well when they are split into words.
+const FIELD_LABELS = {
+  experienceYears: "Experience",
+  meetingUrl: "Meeting link",
+  ownerId: "Recruiter",
+  startsAt: "Time",
+  submittedAt: "Date",
+  supportUserId: "Support person",
+};
+
+export function getRecordKind(write) {
+  return RECORD_KINDS[write.resourceName] ?? UNKNOWN_KIND;
+}
+
+/** "Job title" for jobTitle, and "Candidate" for candidateId. */
+function formatFieldName(name) {
+  const words = name.replace(/Id$/, "").replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+  return FIELD_LABELS[name] ?? words[0].toUpperCase() + words.slice(1);
+}
+
+/** "New candidate" or "Edited rate, notes". */
+export function describeOperation(write) {
+  if (write.operation === "create") return `New ${getRecordKind(write).noun}`;
+  return `Edited ${Object.keys(write.fields).map(formatFieldName).join(", ").toLowerCase()}`;
+}
+
+/** Returns one line for each invalid field, or undefined when `refusal` names none. */
+export function describeFieldErrors({ fields }) {
+  if (!fields) return undefined;
+  const { non_field_errors: generalMessages = [], ...messagesByField } = fields;
+  const lines = Object.entries(messagesByField).map(
+    ([name, messages]) => `${formatFieldName(name)}: ${messages[0]}`,
+  );
+  return [...generalMessages, ...lines].join("\n");
+}
+
+/** Returns the [name, params] of the form that corrects `write`, or null when none can. */
+export function getFixRoute(write) {
+  const { noun, formName } = getRecordKind(write);
+  const isFixable = formName && !isTargetGone(write) && write.refusal.code !== "permission_denied";
+  return isFixable ? [formName, { [`${noun}Id`]: write.recordId }] : null;
+}
