@@ -5,6 +5,7 @@ import { createFakeLocation } from "./fakeLocation";
 import { createFakeNetwork } from "./fakeNetwork";
 import { createFakePush } from "./fakePush";
 import { createFakeStorage } from "./fakeStorage";
+import { createFakeSystem } from "./fakeSystem";
 
 /** The stand-ins that the browser preview and Jest share. `storedItems` backs both storages. */
 export function createFakeServices(controls, storedItems) {
@@ -16,6 +17,7 @@ export function createFakeServices(controls, storedItems) {
     biometrics: createFakeBiometrics(controls, createFakeStorage(storedItems, "biometric/")),
     location: createFakeLocation(controls),
     pushGateway: createFakePush(controls),
+    system: createFakeSystem(controls),
     haptics: { playFeedback() {} },
     DateTimePicker: FakeDateTimePicker,
   };

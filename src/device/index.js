@@ -11,6 +11,7 @@ import { location } from "./location";
 import { createNetwork } from "./network";
 import { pushGateway } from "./pushGateway";
 import { secureStorage } from "./secureStorage";
+import { system } from "./system";
 
 const apiUrl = getApiUrl();
 
@@ -27,5 +28,6 @@ export const nativeServices = {
   pushGateway,
   files,
   haptics,
+  system,
   DateTimePicker,
 };

@@ -3,6 +3,7 @@ const DESTINATIONS = {
   Home: { label: "Home", icon: "home" },
   Candidates: { label: "Candidates", icon: "people" },
   Submissions: { label: "Submissions", icon: "paper-plane" },
+  Placements: { label: "Placements", icon: "ribbon" },
   Interviews: { label: "Interviews", icon: "calendar" },
   Requirements: { label: "Requirements", icon: "briefcase" },
   Hotlists: { label: "Hotlists", icon: "flame" },
@@ -31,7 +32,17 @@ export const WORKSPACES = {
     tabs: ["Home", "Candidates", "Interviews", "Rankings"],
     actions: [LOG_SUBMISSION],
     drawer: [
-      { items: ["Home", "Submissions", "Hotlists", "Requirements", "Assignments", "ImportExport"] },
+      {
+        items: [
+          "Home",
+          "Submissions",
+          "Placements",
+          "Hotlists",
+          "Requirements",
+          "Assignments",
+          "ImportExport",
+        ],
+      },
       { title: "You", items: PERSONAL_ITEMS },
       ACCOUNT_SECTION,
     ],
@@ -40,7 +51,17 @@ export const WORKSPACES = {
     tabs: ["Home", "Candidates", "Requirements", "Rankings"],
     actions: [LOG_SUBMISSION],
     drawer: [
-      { items: ["Home", "Submissions", "Interviews", "Hotlists", "Assignments", "ImportExport"] },
+      {
+        items: [
+          "Home",
+          "Submissions",
+          "Placements",
+          "Interviews",
+          "Hotlists",
+          "Assignments",
+          "ImportExport",
+        ],
+      },
       { title: "You", items: PERSONAL_ITEMS },
       ACCOUNT_SECTION,
     ],
@@ -66,6 +87,7 @@ export const WORKSPACES = {
         items: [
           "Home",
           "Submissions",
+          "Placements",
           "Interviews",
           "Requirements",
           "Hotlists",

@@ -12,7 +12,15 @@ import { useRefreshControl } from "./useRefreshControl";
  * An endless list with its loading, error and empty states. `query` comes from usePagedQuery.
  * `getSectionTitle(row)` adds a section header wherever its result changes.
  */
-export function PagedList({ query, renderRow, getSectionTitle, header, emptyState, skeleton }) {
+export function PagedList({
+  query,
+  renderRow,
+  getSectionTitle,
+  header,
+  emptyState,
+  skeleton,
+  ...listProps
+}) {
   const { rows } = query;
 
   function renderItem({ item, index }) {
@@ -54,6 +62,7 @@ export function PagedList({ query, renderRow, getSectionTitle, header, emptyStat
           {() => emptyState}
         </QueryContent>
       }
+      {...listProps}
     />
   );
 }

@@ -4,6 +4,7 @@ export { CandidateDetails } from "./components/CandidateDetails";
 export { CandidateField } from "./components/CandidateField";
 export { CandidateFilters } from "./components/CandidateFilters";
 export { CandidateFormFields } from "./components/CandidateFormFields";
+export { CandidatePicker } from "./components/CandidatePicker";
 export { CandidateProfileCard } from "./components/CandidateProfileCard";
 export { ResumeSection } from "./components/ResumeSection";
 export { SkillsField } from "./components/SkillsField";
