@@ -15,12 +15,6 @@ def get_end_date(period: Period) -> date:
     return period.ends_at.date() - timedelta(days=1)
 
 
-def list_dates(period: Period) -> list[date]:
-    start_date = get_start_date(period)
-    day_count = (get_end_date(period) - start_date).days + 1
-    return [start_date + timedelta(days=offset) for offset in range(day_count)]
-
-
 def describe_period(period: Period) -> dict[str, Any]:
     """Return the fields of PeriodSerializer."""
     return {

@@ -1,1 +1,7 @@
-export const insightsRoutes = [];
+import { InsightsScreen } from "./InsightsScreen";
+import { PersonInsightsScreen } from "./PersonInsightsScreen";
+
+export const insightsRoutes = [
+  { name: "Insights", component: InsightsScreen, roles: ["admin"] },
+  { name: "PersonInsights", component: PersonInsightsScreen },
+];

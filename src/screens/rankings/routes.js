@@ -1,1 +1,7 @@
-export const rankingsRoutes = [];
+import { RankingsScreen } from "./RankingsScreen";
+import { ScoreScreen } from "./ScoreScreen";
+
+export const rankingsRoutes = [
+  { name: "Rankings", component: RankingsScreen },
+  { name: "Score", component: ScoreScreen },
+];

@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from apps.accounts.serializers.users import ColleagueSerializer
+from apps.attendance.serializers.days import AttendanceTotalsSerializer
 from apps.core.serializers import ApiSerializer
 from apps.reports.serializers.periods import (
     ActivityCountsSerializer,
@@ -60,6 +61,7 @@ class TeamInsightsSerializer(PeriodSummarySerializer):
 
 class PersonInsightsSerializer(PeriodSummarySerializer):
     user = ColleagueSerializer()
+    attendance = AttendanceTotalsSerializer()
 
 
 class GroupFunnelSerializer(FunnelSerializer):

@@ -1,7 +1,9 @@
 from typing import Any
 
+from apps.accounts.home import get_accounts_home
 from apps.accounts.models import User
 from apps.companies.periods import get_company_date, get_period_bounds
+from apps.notifications.home import get_notifications_home
 from apps.reports.counting import count_activity
 from apps.reports.services.rankings import rank_users
 from apps.reports.services.trend import count_trend
@@ -25,7 +27,11 @@ def get_activity_home(user: User) -> dict[str, Any]:
     }
 
 
-SECTION_LOADERS = [get_activity_home]
+SECTION_LOADERS = [
+    get_accounts_home,
+    get_notifications_home,
+    get_activity_home,
+]
 
 
 def get_home(user: User) -> dict[str, Any]:

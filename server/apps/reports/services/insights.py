@@ -2,10 +2,11 @@ from datetime import date
 from typing import Any
 
 from apps.accounts.models import RECRUITER_ROLES, User
+from apps.attendance.days import calculate_totals, list_attendance_days
 from apps.companies.models import Company
 from apps.companies.periods import Period, PeriodUnit, get_period_bounds
 from apps.reports.counting import SUBMISSIONS, count_activity
-from apps.reports.date_ranges import describe_period
+from apps.reports.date_ranges import describe_period, get_end_date, get_start_date
 from apps.reports.services.funnel import count_funnel
 from apps.reports.services.targets import NO_TARGET, Target, calculate_targets
 from apps.reports.services.trend import count_trend
@@ -58,4 +59,9 @@ def get_person_insights(user: User, unit: PeriodUnit, day: date | None) -> dict[
     period = get_period_bounds(user.company, unit, day)
     targets = calculate_targets(user.company, period, User.objects.filter(pk=user.pk))
     target = targets.get(user.id, NO_TARGET)
-    return {**summarize_period(user.company, unit, period, target, user), "user": user}
+    days = list_attendance_days([user], get_start_date(period), get_end_date(period))[user.id]
+    return {
+        **summarize_period(user.company, unit, period, target, user),
+        "user": user,
+        "attendance": calculate_totals(days),
+    }

@@ -11,7 +11,8 @@ from django.utils import timezone
 from apps.accounts.models import RECRUITER_ROLES
 from apps.companies.models import Company, get_default_working_days
 from apps.companies.periods import Period, get_company_date, get_period_bounds
-from apps.reports.date_ranges import get_start_date, list_dates
+from apps.leave.dates import list_dates
+from apps.reports.date_ranges import get_end_date, get_start_date
 
 ON_PACE_RATIO = 0.9
 
@@ -50,7 +51,7 @@ NO_TARGET = Target()
 def calculate_targets(company: Company, period: Period, users: QuerySet) -> dict[UUID, Target]:
     """Return the target of each active recruiter in `users`, counted from the week they joined."""
     today = get_company_date(company)
-    period_dates = list_dates(period)
+    period_dates = list_dates(get_start_date(period), get_end_date(period))
 
     # Most users share these arguments.
     @cache

@@ -1,7 +1,12 @@
+from datetime import date
+
 import pytest
 
+from apps.attendance.tests.factories import AttendanceFactory
+from apps.companies.tests.factories import OfficeFactory
 from apps.interviews.tests.factories import InterviewFactory
 from apps.submissions.tests.factories import PlacementFactory, SubmissionFactory
+from tests.rows import update_row
 
 
 def list_buckets(client, path="/insights", **parameters):
@@ -98,6 +103,16 @@ def test_person_insights_omit_a_colleagues_activity(recruiter, tech_recruiter, r
     insights = recruiter_client.get(f"/insights/{recruiter.id}").json()
 
     assert (insights["placementCount"], insights["funnel"]["submittedCount"]) == (0, 0)
+
+
+def test_person_insights_total_the_attendance_of_the_period(company, recruiter, admin_client):
+    update_row(recruiter, office=OfficeFactory(company=company))
+    AttendanceFactory(user=recruiter, work_date=date(2027, 3, 12))
+    AttendanceFactory(user=recruiter, work_date=date(2027, 3, 15), is_late=True)
+
+    attendance = admin_client.get(f"/insights/{recruiter.id}").json()["attendance"]
+
+    assert (attendance["onTimeCount"], attendance["lateCount"]) == (0, 1)
 
 
 def test_recruiter_cannot_read_a_colleagues_insights(recruiter_client, tech_recruiter):

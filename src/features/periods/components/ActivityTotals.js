@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+
+import { MIN_TOUCH_SIZE } from "../../../assets/theme";
+import { AppText, Row, Touchable } from "../../../components";
+import { formatCount } from "../../../helpers/format";
+import { ACTIVITY_KINDS } from "../lib/activityKinds";
+
+const MAX_DISPLAY_COUNT = 999;
+
+/** The figures of `counts` for a GradientCard. Each opens its list with `filters`. */
+export function ActivityTotals({ counts, filters, activities = ACTIVITY_KINDS }) {
+  const navigation = useNavigation();
+  const hasLongFigure = activities.some(({ countField }) => counts[countField] > MAX_DISPLAY_COUNT);
+  return (
+    <Row gap="sm" canWrap>
+      {activities.map(({ kind, label, singularLabel, countField, routeName }) => (
+        <Touchable
+          key={kind}
+          aria-label={formatCount(counts[countField], kind)}
+          onPress={() => navigation.push(routeName, filters)}
+          style={styles.figure}
+        >
+          <AppText variant={hasLongFigure ? "title" : "display"} color="onPrimary">
+            {counts[countField].toLocaleString("en-US")}
+          </AppText>
+          <AppText variant="label" color="onPrimary">
+            {counts[countField] === 1 ? singularLabel : label}
+          </AppText>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,5 @@
+export { ActivityTotals } from "./components/ActivityTotals";
+export { PeriodPicker } from "./components/PeriodPicker";
+export { usePeriodSelection } from "./hooks/usePeriodSelection";
+export { ACTIVITY_KINDS, ACTIVITY_TOPICS, findActivityKind } from "./lib/activityKinds";
+export { formatPeriod } from "./lib/periods";

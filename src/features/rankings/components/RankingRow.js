@@ -1,0 +1,77 @@
+import { StyleSheet } from "react-native";
+import Animated from "react-native-reanimated";
+
+import { radius, spacing, useTheme } from "../../../assets/theme";
+import { AppText, Column, Icon, Row, Touchable } from "../../../components";
+import { useRankTransition } from "../hooks/useRankTransition";
+import { describeRow, formatActivity, formatGap, hasActivity } from "../lib/rankingLabels";
+
+function RankChange({ rankChange }) {
+  const isUp = rankChange > 0;
+  const color = isUp ? "success" : "danger";
+  return (
+    <Row gap="none">
+      <Icon name={isUp ? "caret-up" : "caret-down"} size={12} color={color} />
+      <AppText variant="caption" color={color}>
+        {Math.abs(rankChange)}
+      </AppText>
+    </Row>
+  );
+}
+
+/** Consecutive rows join into one card, whose corners `isFirst` and `isLast` round. */
+export function RankingRow({ row, isOwn, isFirst, isLast, onPress }) {
+  const { colors, tones } = useTheme();
+  const surface = {
+    backgroundColor: isOwn ? tones.accent.tint : colors.surface,
+    borderColor: colors.border,
+  };
+  return (
+    <Animated.View {...useRankTransition(row)}>
+      <Touchable
+        accessible
+        role={onPress ? "button" : "group"}
+        aria-label={describeRow(row, isOwn)}
+        onPress={onPress}
+        style={[styles.row, surface, isFirst && styles.firstRow, isLast && styles.lastRow]}
+      >
+        <Column gap="none" style={styles.rank}>
+          <AppText variant="strong">{row.rank}</AppText>
+          {Boolean(row.rankChange) && <RankChange rankChange={row.rankChange} />}
+        </Column>
+        <Column gap="none" isFlexible>
+          <AppText variant="strong" numberOfLines={2}>
+            {isOwn ? `${row.fullName} (you)` : row.fullName}
+          </AppText>
+          <AppText variant="secondary">{formatActivity(row)}</AppText>
+          {isOwn && hasActivity(row) && (
+            <AppText variant="label" color="accent">
+              {formatGap(row)}
+            </AppText>
+          )}
+        </Column>
+        <AppText variant="title">{row.points.toLocaleString("en-US")}</AppText>
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingRight: 14,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderTopWidth: 0,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  rank: { minWidth: 30, alignItems: "center" },
+});

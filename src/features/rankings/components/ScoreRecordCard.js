@@ -1,0 +1,35 @@
+import { AppText, Badge, Card, Column, IconTile, Row } from "../../../components";
+import { formatDate, formatDateTime, getDateString } from "../../../helpers/time";
+import { useCurrentUser } from "../../session";
+
+/** `activity` is an entry of ACTIVITY_KINDS. Times are in company time, as the period is. */
+export function ScoreRecordCard({ record, activity, onPress }) {
+  const { timeZone, pointWeights } = useCurrentUser().company;
+  const loggedDate = formatDate(getDateString(record.createdAt, timeZone));
+  return (
+    <Card onPress={onPress}>
+      <Row>
+        <IconTile icon={activity.icon} tone={activity.tone} />
+        <Column gap="none" isFlexible>
+          <AppText variant="strong" numberOfLines={2}>
+            {record.candidateName}
+          </AppText>
+          <AppText variant="secondary">
+            {record.client} · {formatDateTime(record.countedAt, timeZone)}
+          </AppText>
+        </Column>
+        <AppText variant="strong" color="success">
+          +{pointWeights[activity.kind]}
+        </AppText>
+      </Row>
+      {(record.isBackdated || record.isDuplicate) && (
+        <Row gap="sm" canWrap>
+          {record.isBackdated && (
+            <Badge icon="time" tone="warning" label={`Backdated · logged ${loggedDate}`} />
+          )}
+          {record.isDuplicate && <Badge icon="copy" tone="warning" label="Duplicate" />}
+        </Row>
+      )}
+    </Card>
+  );
+}

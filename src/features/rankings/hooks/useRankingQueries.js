@@ -1,0 +1,24 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { usePagedQuery } from "../../../api/usePagedQuery";
+import { ACTIVITY_TOPICS } from "../../periods";
+import { fetchRankings, fetchScoreRecordPage } from "../api/rankingApi";
+
+/** `filters` is { period, date, role? }. */
+export function useRankings(filters) {
+  return useQuery({
+    queryKey: ["rankings", "rows", filters],
+    queryFn: () => fetchRankings(filters),
+    meta: { topics: ACTIVITY_TOPICS },
+  });
+}
+
+/** `filters` is { userId, kind, period, date }. */
+export function useScoreRecords(filters) {
+  return usePagedQuery({
+    queryKey: ["rankings", "records"],
+    filters,
+    fetchPage: fetchScoreRecordPage,
+    meta: { topics: ACTIVITY_TOPICS },
+  });
+}
