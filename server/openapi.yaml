@@ -4340,6 +4340,15 @@ components:
       description: Exposes snake_case fields under camelCase names. `validated_data`
         stays snake_case.
       properties:
+        setupChecklist:
+          $ref: '#/components/schemas/SetupChecklist'
+        unreadNotificationCount:
+          type: integer
+          maximum: 100
+        unreadNotifications:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
         companyDate:
           type: string
           format: date
@@ -4356,8 +4365,28 @@ components:
           $ref: '#/components/schemas/RankingRow'
         weeklyTrend:
           $ref: '#/components/schemas/Trend'
+        missingOutcomeCount:
+          type: integer
+          maximum: 100
+        quietSubmissionCount:
+          type: integer
+          maximum: 100
+        unsubmittedRequirementCount:
+          type: integer
+          maximum: 100
+        idleCandidateCount:
+          type: integer
+          maximum: 100
+        expiringVisaCount:
+          type: integer
+          maximum: 100
+        endingPlacementCount:
+          type: integer
+          maximum: 100
       required:
       - companyDate
+      - unreadNotificationCount
+      - unreadNotifications
     Hotlist:
       type: object
       description: Base for a SyncedModel. Meta.fields must list id, updated_at and
@@ -5815,7 +5844,10 @@ components:
           $ref: '#/components/schemas/Funnel'
         user:
           $ref: '#/components/schemas/Colleague'
+        attendance:
+          $ref: '#/components/schemas/AttendanceTotals'
       required:
+      - attendance
       - endDate
       - endsAt
       - funnel
@@ -6308,6 +6340,21 @@ components:
       - accessToken
       - refreshToken
       - user
+    SetupChecklist:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        hasOffice:
+          type: boolean
+        hasTeam:
+          type: boolean
+        hasCandidates:
+          type: boolean
+      required:
+      - hasCandidates
+      - hasOffice
+      - hasTeam
     SignUpAvailability:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`

@@ -5,6 +5,7 @@ from apps.accounts.models import User
 from apps.companies.periods import get_company_date, get_period_bounds
 from apps.notifications.home import get_notifications_home
 from apps.reports.counting import count_activity
+from apps.reports.services.attention import get_attention_home
 from apps.reports.services.rankings import rank_users
 from apps.reports.services.trend import count_trend
 
@@ -31,6 +32,7 @@ SECTION_LOADERS = [
     get_accounts_home,
     get_notifications_home,
     get_activity_home,
+    get_attention_home,
 ]
 
 
