@@ -2784,6 +2784,177 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /requirements:
+    get:
+      operationId: requirements_list
+      parameters:
+      - in: query
+        name: assigneeId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: hasNoSubmissions
+        schema:
+          type: boolean
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: a3a200b1e01dffb3
+            enum:
+            - closed
+            - filled
+            - on_hold
+            - open
+        explode: true
+        style: form
+      tags:
+      - requirements
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRequirementList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: requirements_create
+      tags:
+      - requirements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RequirementRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Requirement'
+          description: ''
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Requirement'
+          description: The stored row, on a replay.
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /requirements/{id}:
+    get:
+      operationId: requirements_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requirements
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Requirement'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: requirements_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requirements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRequirementRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Requirement'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /requirements/{id}/matches:
+    get:
+      operationId: requirements_matches_retrieve
+      description: The caller's candidates, ranked by the skills that they share with
+        the requirement.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - requirements
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CandidateMatchList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /submissions:
     get:
       operationId: submissions_list
@@ -3629,6 +3800,34 @@ components:
           type: integer
       required:
       - count
+    CandidateMatch:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        candidate:
+          $ref: '#/components/schemas/Candidate'
+        sharedSkills:
+          type: array
+          items:
+            type: string
+        isSubmitted:
+          type: boolean
+      required:
+      - candidate
+      - isSubmitted
+      - sharedSkills
+    CandidateMatchList:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        matches:
+          type: array
+          items:
+            $ref: '#/components/schemas/CandidateMatch'
+      required:
+      - matches
     CandidateRequest:
       type: object
       description: Base for a SyncedModel. Meta.fields must list id, updated_at and
@@ -5323,6 +5522,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedRequirementList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Requirement'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedScoreRecordList:
       type: object
       required:
@@ -5677,6 +5890,71 @@ components:
           type: string
           format: uuid
           writeOnly: true
+    PatchedRequirementRequest:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        assigneeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        client:
+          type: string
+          minLength: 1
+          maxLength: 120
+        vendorName:
+          type: string
+          maxLength: 120
+        vendorContact:
+          type: string
+          maxLength: 120
+        jobTitle:
+          type: string
+          minLength: 1
+          maxLength: 120
+        jobLocation:
+          type: string
+          minLength: 1
+          maxLength: 120
+        skills:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          maxItems: 15
+          minItems: 1
+        rate:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+          nullable: true
+        rateTerms:
+          enum:
+          - c2c
+          - w2
+          - '1099'
+          - ''
+          - null
+          type: string
+          x-spec-enum-id: 697f37558659ada6
+          nullable: true
+        status:
+          enum:
+          - open
+          - on_hold
+          - filled
+          - closed
+          type: string
+          x-spec-enum-id: a3a200b1e01dffb3
+        notes:
+          type: string
+          maxLength: 4000
     PatchedSubmissionRequest:
       type: object
       description: A Support Specialist gets only the candidate, client, vendorName
@@ -5938,12 +6216,9 @@ components:
       - candidateName
       - client
       - companyId
-      - createdAt
       - id
       - jobTitle
-      - startDate
       - submissionId
-      - userId
       - vendorName
     PointWeights:
       type: object
@@ -6223,6 +6498,162 @@ components:
           maxLength: 1024
       required:
       - refreshToken
+    Requirement:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        companyId:
+          type: string
+          format: uuid
+          readOnly: true
+        createdById:
+          type: string
+          format: uuid
+          readOnly: true
+        assigneeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        client:
+          type: string
+          maxLength: 120
+        vendorName:
+          type: string
+          maxLength: 120
+        vendorContact:
+          type: string
+          maxLength: 120
+        jobTitle:
+          type: string
+          maxLength: 120
+        jobLocation:
+          type: string
+          maxLength: 120
+        skills:
+          type: array
+          items:
+            type: string
+            maxLength: 120
+          maxItems: 15
+          minItems: 1
+        rate:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+          nullable: true
+        rateTerms:
+          enum:
+          - c2c
+          - w2
+          - '1099'
+          - ''
+          - null
+          type: string
+          x-spec-enum-id: 697f37558659ada6
+          nullable: true
+        status:
+          enum:
+          - open
+          - on_hold
+          - filled
+          - closed
+          type: string
+          x-spec-enum-id: a3a200b1e01dffb3
+        notes:
+          type: string
+          maxLength: 4000
+        submissionCount:
+          type: integer
+          readOnly: true
+          description: Includes the submissions of colleagues.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - client
+      - companyId
+      - createdAt
+      - createdById
+      - jobLocation
+      - jobTitle
+      - skills
+      - submissionCount
+    RequirementRequest:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        assigneeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        client:
+          type: string
+          minLength: 1
+          maxLength: 120
+        vendorName:
+          type: string
+          maxLength: 120
+        vendorContact:
+          type: string
+          maxLength: 120
+        jobTitle:
+          type: string
+          minLength: 1
+          maxLength: 120
+        jobLocation:
+          type: string
+          minLength: 1
+          maxLength: 120
+        skills:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 120
+          maxItems: 15
+          minItems: 1
+        rate:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+          nullable: true
+        rateTerms:
+          enum:
+          - c2c
+          - w2
+          - '1099'
+          - ''
+          - null
+          type: string
+          x-spec-enum-id: 697f37558659ada6
+          nullable: true
+        status:
+          enum:
+          - open
+          - on_hold
+          - filled
+          - closed
+          type: string
+          x-spec-enum-id: a3a200b1e01dffb3
+        notes:
+          type: string
+          maxLength: 4000
+      required:
+      - client
+      - jobLocation
+      - jobTitle
+      - skills
     ResetPasswordRequest:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -6546,11 +6977,7 @@ components:
       - candidateName
       - client
       - companyId
-      - createdAt
-      - duplicateOfId
-      - jobLocation
       - jobTitle
-      - userId
       - vendorName
     SubmissionRequest:
       type: object
@@ -6627,7 +7054,6 @@ components:
       required:
       - candidateId
       - client
-      - jobLocation
       - jobTitle
       - vendorName
     TeamDay:

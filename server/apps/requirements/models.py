@@ -1,4 +1,5 @@
 from typing import Self
+from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
@@ -27,6 +28,13 @@ class RequirementQuerySet(models.QuerySet["Requirement"]):
     def filter_without_submissions(self) -> Self:
         """Select the open requirements that nobody has submitted a candidate to."""
         return self.filter(status=RequirementStatus.OPEN, submissions=None)
+
+    def load_details(self) -> Self:
+        """Load the assignees and submission_count of each row."""
+        # A subquery counts only for the rows of the page. A join would group the whole table.
+        same_requirement = self.model.objects.filter(pk=models.OuterRef("pk")).values("pk")
+        counts = same_requirement.annotate(count=models.Count("submissions")).values("count")
+        return self.annotate(submission_count=counts).prefetch_related("assignments")
 
 
 class Requirement(CompanyModel):
@@ -66,6 +74,10 @@ class Requirement(CompanyModel):
                 condition=models.Q(skills__len__range=(1, MAX_SKILL_COUNT)),
             ),
         ]
+
+    @property
+    def assignee_ids(self) -> list[UUID]:
+        return sorted(assignment.user_id for assignment in self.assignments.all())
 
 
 class RequirementAssignment(CompanyModel):

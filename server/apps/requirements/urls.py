@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from apps.core.routers import create_router
+from apps.requirements.views import RequirementViewSet
 
-urlpatterns: list[URLPattern] = []
+router = create_router()
+router.register("requirements", RequirementViewSet)
+
+urlpatterns = router.urls

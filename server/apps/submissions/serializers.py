@@ -28,6 +28,10 @@ FIELDS_VISIBLE_TO_SUPPORT = {
 class SupportRestrictedSerializer(serializers.Serializer):
     # Limits a Support Specialist to FIELDS_VISIBLE_TO_SUPPORT.
 
+    @property
+    def role_dependent_fields(self) -> set[str]:
+        return set(self.fields) - FIELDS_VISIBLE_TO_SUPPORT
+
     def get_fields(self) -> dict[str, serializers.Field]:
         fields = super().get_fields()
         if get_caller_role(self) != Role.SUPPORT:
