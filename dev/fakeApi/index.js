@@ -66,7 +66,11 @@ export function createFakeApi() {
     api.requests.push(request);
     const { status = 200, data } = await handleRequest(request);
     request.response = { status, data };
-    const response = { status, headers: {}, data: JSON.stringify(data) };
+    const response = {
+      status,
+      headers: {},
+      data: data instanceof ArrayBuffer ? data : JSON.stringify(data),
+    };
     if (status >= 400) throw new AxiosError(`Status ${status}`, undefined, config, null, response);
     return response;
   };
