@@ -11,7 +11,6 @@ from apps.notifications.models import Notification, NotificationKind, PushPlatfo
 TIMEOUT_SECONDS = 10
 IOS_PLATFORM_CODE = 1
 ANDROID_PLATFORM_CODE = 2
-IOS_BUNDLE_ID = "app.benchline"
 # src/device/pushGateway.js creates this channel.
 ANDROID_CHANNEL_ID = "default"
 DEFAULT_TTL = timedelta(days=1)
@@ -41,7 +40,7 @@ def build_platform_fields(notification: Notification, platform: str) -> dict[str
     if platform == PushPlatform.IOS:
         return {
             "platform": IOS_PLATFORM_CODE,
-            "topic": IOS_BUNDLE_ID,
+            "topic": settings.PUSH_IOS_BUNDLE_ID,
             "push_type": "alert",
             "collapse_id": notification.notice_id,
             "expiration": int((notification.created_at + ttl).timestamp()),
