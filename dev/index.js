@@ -3,6 +3,7 @@ import { registerRootComponent } from "expo";
 import { App } from "../src/App";
 import { navigationRef } from "../src/helpers/navigationRef";
 import { browserFiles } from "./browserFiles";
+import { connectBrowserPush } from "./browserPush";
 import { createBrowserTransport } from "./browserTransport";
 import { createControls } from "./controls";
 import demoLogins from "./demo/logins.json";
@@ -16,6 +17,7 @@ const services = {
   files: browserFiles,
 };
 
+connectBrowserPush(services.pushGateway, controls);
 window.preview = { controls, navigationRef };
 window.parent.onPreviewStart?.(controls, demoLogins);
 

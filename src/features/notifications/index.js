@@ -1,8 +1,9 @@
 export { NotificationBell } from "./components/NotificationBell";
+export { NotificationFilters } from "./components/NotificationFilters";
 export { NotificationRow } from "./components/NotificationRow";
 export { UnreadHomeSection } from "./components/UnreadHomeSection";
 export { useMarkAllRead, useMarkRead } from "./hooks/useMarkRead";
 export { useNotificationList, useUnreadSummary } from "./hooks/useNotificationQueries";
 export { useOpenNotification } from "./hooks/useOpenNotification";
-export { formatUnreadCount, NOTIFICATION_KINDS } from "./lib/notificationLabels";
-export { canOpenTarget, openTarget } from "./lib/targetRoutes";
+export { useOpenTarget } from "./hooks/useOpenTarget";
+export { formatUnreadCount } from "./lib/notificationLabels";

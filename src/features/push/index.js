@@ -1,1 +1,2 @@
-export function usePushNotifications() {}
+export { PushPermissionNotice } from "./components/PushPermissionNotice";
+export { usePushNotifications } from "./hooks/usePushNotifications";
