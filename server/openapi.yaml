@@ -3,6 +3,33 @@ info:
   title: Benchline API
   version: 1.0.0
 paths:
+  /admin/assignments:
+    post:
+      operationId: admin_assignments_create
+      description: Assigns every candidate or none. A replay changes nothing.
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignmentBatchRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssignmentResult'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /admin/company:
     get:
       operationId: admin_company_retrieve
@@ -370,6 +397,94 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/InvitedUser'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assignments:
+    get:
+      operationId: assignments_list
+      description: The caller's candidates that an admin assigned, latest assignment
+        first.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: isIdle
+        schema:
+          type: boolean
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: skill
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: 8f27f9dc044c118b
+            enum:
+            - available
+            - inactive
+            - interviewing
+            - on_bench
+            - placed
+            - submitted
+        explode: true
+        style: form
+      - in: query
+        name: visa
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: 6ee9b4395d3d7cfa
+            enum:
+            - CPT
+            - E3
+            - GC
+            - GC_EAD
+            - H1B
+            - H4_EAD
+            - L1
+            - L2_EAD
+            - OPT
+            - STEM_OPT
+            - TN
+            - USC
+            - other
+        explode: true
+        style: form
+      - in: query
+        name: visaExpiresSoon
+        schema:
+          type: boolean
+      tags:
+      - assignments
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAssignmentList'
           description: ''
         4XX:
           description: A refusal.
@@ -3445,6 +3560,114 @@ components:
       - inviteStatus
       - officeName
       - role
+    Assignment:
+      type: object
+      description: A candidate with their current assignment. `id` is the candidate's.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        fullName:
+          type: string
+          readOnly: true
+        skills:
+          type: array
+          items:
+            type: string
+            maxLength: 120
+          readOnly: true
+        experienceYears:
+          type: number
+          format: double
+          maximum: 100
+          minimum: -100
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+        visa:
+          enum:
+          - H1B
+          - GC
+          - USC
+          - OPT
+          - STEM_OPT
+          - CPT
+          - H4_EAD
+          - GC_EAD
+          - TN
+          - L1
+          - L2_EAD
+          - E3
+          - other
+          type: string
+          x-spec-enum-id: 6ee9b4395d3d7cfa
+          readOnly: true
+        status:
+          enum:
+          - available
+          - on_bench
+          - submitted
+          - interviewing
+          - placed
+          - inactive
+          type: string
+          x-spec-enum-id: 8f27f9dc044c118b
+          readOnly: true
+        ownerId:
+          type: string
+          format: uuid
+          readOnly: true
+        ownerName:
+          type: string
+          readOnly: true
+        assignedByName:
+          type: string
+          readOnly: true
+        assignedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - assignedAt
+      - assignedByName
+      - experienceYears
+      - fullName
+      - id
+      - ownerId
+      - ownerName
+      - skills
+      - status
+      - visa
+    AssignmentBatchRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        candidateIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+          minItems: 1
+        userId:
+          type: string
+          format: uuid
+      required:
+      - candidateIds
+      - userId
+    AssignmentResult:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        assignedCount:
+          type: integer
+          description: The candidates whose owner changed.
+      required:
+      - assignedCount
     Attendance:
       type: object
       description: The ModelSerializer counterpart of ApiSerializer.
@@ -5378,6 +5601,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AdminUser'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedAssignmentList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Assignment'
         next:
           type: string
           format: uri

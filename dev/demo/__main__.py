@@ -14,6 +14,8 @@ def load_demo_data() -> None:
     from demo.teams import LOGINS, create_demo_company
 
     module_names = [app_name.replace("apps.", "demo.") for app_name in settings.PROJECT_APPS]
+    # Notifications refer to the rows of every other app, so they load last.
+    module_names.sort(key=lambda name: name == "demo.notifications")
     for login in LOGINS["companies"]:
         if Company.objects.filter(code=login["code"]).exists():
             continue

@@ -3,10 +3,10 @@ from rest_framework import serializers
 from apps.accounts.models import Role, User
 from apps.accounts.serializers.base import get_caller_role
 from apps.accounts.validators import validate_record_owner, validate_support_user
-from apps.candidates.models import MAX_SKILL_COUNT, Candidate
+from apps.candidates.fields import SkillListField
+from apps.candidates.models import Candidate
 from apps.candidates.services.resumes import get_resume_format, validate_resume
 from apps.core.fields import VisibleRowField
-from apps.core.models import MAX_TEXT_LENGTH
 from apps.core.serializers import ApiSerializer, SyncedModelSerializer
 
 FIELDS_HIDDEN_FROM_SUPPORT = ("rate", "rateTerms", "notes", "resume")
@@ -54,11 +54,7 @@ class CandidateSerializer(SyncedModelSerializer[Candidate]):
         allow_null=True,
         validators=[validate_support_user],
     )
-    skills = serializers.ListField(
-        child=serializers.CharField(max_length=MAX_TEXT_LENGTH),
-        min_length=1,
-        max_length=MAX_SKILL_COUNT,
-    )
+    skills = SkillListField()
     resume = ResumeSerializer(read_only=True, allow_null=True)
 
     role_dependent_fields = FIELDS_HIDDEN_FROM_SUPPORT
@@ -102,14 +98,6 @@ class CandidateSerializer(SyncedModelSerializer[Candidate]):
             for name in FIELDS_HIDDEN_FROM_SUPPORT:
                 del fields[name]
         return fields
-
-    def validate_skills(self, skills: list[str]) -> list[str]:
-        """Collapse whitespace, and keep the first of tags that differ only in case."""
-        skills_by_key: dict[str, str] = {}
-        for skill in skills:
-            tag = " ".join(skill.split())
-            skills_by_key.setdefault(tag.casefold(), tag)
-        return list(skills_by_key.values())
 
 
 class CandidateCountSerializer(ApiSerializer):

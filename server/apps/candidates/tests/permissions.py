@@ -1,4 +1,4 @@
-from tests.roles import ALL_ROLES, RECRUITERS_AND_ADMIN
+from tests.roles import ADMIN_ONLY, ALL_ROLES, RECRUITERS_AND_ADMIN
 
 PERMISSIONS = {
     "GET /candidates": ALL_ROLES,
@@ -12,4 +12,6 @@ PERMISSIONS = {
     "GET /candidates/{id}/resume": RECRUITERS_AND_ADMIN,
     "POST /candidates/{id}/resume": RECRUITERS_AND_ADMIN,
     "DELETE /candidates/{id}/resume": RECRUITERS_AND_ADMIN,
+    "GET /assignments": RECRUITERS_AND_ADMIN,
+    "POST /admin/assignments": ADMIN_ONLY,
 }
