@@ -1,0 +1,43 @@
+from datetime import timedelta
+
+from django.http import HttpResponse
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+
+from apps.accounts.base_views import AuthenticatedView
+from apps.accounts.models import Role
+from apps.accounts.permissions import IsAdmin
+from apps.core.serializers import validate_input
+from apps.imports.exports.workbook import XLSX_RESPONSES, Worksheet, build_workbook_response
+from apps.reports.serializers.rankings import RankingsQuerySerializer
+from apps.reports.services.rankings import get_rankings
+
+HEADINGS = [
+    *("Rank", "Name", "Role", "Points"),
+    *("Submissions", "Interviews", "Placements", "From", "To"),
+]
+
+
+class RankingsExportView(AuthenticatedView):
+    permission_classes = [IsAdmin]
+
+    @extend_schema(parameters=[RankingsQuerySerializer], responses=XLSX_RESPONSES)
+    def get(self, request: Request) -> HttpResponse:
+        """The rankings of one period as an XLSX file."""
+        query = validate_input(RankingsQuerySerializer, request.query_params)
+        period, rows = get_rankings(self.user.company, **query)
+        cells = [
+            [
+                row.rank,
+                row.full_name,
+                Role(row.role).label,
+                row.points,
+                row.submission_count,
+                row.interview_count,
+                row.placement_count,
+                period.starts_at.date(),
+                period.ends_at.date() - timedelta(days=1),
+            ]
+            for row in rows
+        ]
+        return build_workbook_response("rankings", [Worksheet("Rankings", HEADINGS, cells)])

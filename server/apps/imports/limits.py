@@ -1,0 +1,10 @@
+MEGABYTE = 1024 * 1024
+
+MAX_FILE_BYTES = 10 * MEGABYTE
+MAX_UNPACKED_BYTES = 100 * MEGABYTE
+# Also the limit of an export, so that every export can be imported.
+MAX_ROW_COUNT = 50_000
+MAX_COLUMN_COUNT = 100
+
+MAX_ANSWER_COUNT = 1000
+MAX_ANSWER_LENGTH = 1000
