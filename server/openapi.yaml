@@ -1614,6 +1614,436 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /exports/attendance:
+    get:
+      operationId: exports_attendance_retrieve
+      description: 'One month (default: the current one) as an XLSX file: totals a
+        person, and each day.'
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - exports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /exports/candidates:
+    get:
+      operationId: exports_candidates_retrieve
+      description: The filtered list as an XLSX file. More than 50,000 rows is 400
+        `limit_exceeded`.
+      parameters:
+      - in: query
+        name: isIdle
+        schema:
+          type: boolean
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: skill
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: 8f27f9dc044c118b
+            enum:
+            - available
+            - inactive
+            - interviewing
+            - on_bench
+            - placed
+            - submitted
+        explode: true
+        style: form
+      - in: query
+        name: visa
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: 6ee9b4395d3d7cfa
+            enum:
+            - CPT
+            - E3
+            - GC
+            - GC_EAD
+            - H1B
+            - H4_EAD
+            - L1
+            - L2_EAD
+            - OPT
+            - STEM_OPT
+            - TN
+            - USC
+            - other
+        explode: true
+        style: form
+      - in: query
+        name: visaExpiresSoon
+        schema:
+          type: boolean
+      tags:
+      - exports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /exports/interviews:
+    get:
+      operationId: exports_interviews_retrieve
+      description: The filtered list as an XLSX file. More than 50,000 rows is 400
+        `limit_exceeded`.
+      parameters:
+      - in: query
+        name: candidateId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: needsOutcome
+        schema:
+          type: boolean
+      - in: query
+        name: outcome
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: f79cadf2d2fd4106
+            enum:
+            - cancelled
+            - cleared
+            - no_show
+            - rejected
+            - rescheduled
+            - scheduled
+        explode: true
+        style: form
+      - in: query
+        name: period
+        schema:
+          type: string
+          enum:
+          - past
+          - upcoming
+      - in: query
+        name: round
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: bf2653c9e7ee7fc5
+            enum:
+            - client
+            - final
+            - r1
+            - r2
+            - r3
+            - screening
+        explode: true
+        style: form
+      - in: query
+        name: submissionId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        description: The recruiter or the support person.
+      tags:
+      - exports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /exports/leave:
+    get:
+      operationId: exports_leave_retrieve
+      description: The filtered list as an XLSX file. More than 50,000 rows is 400
+        `limit_exceeded`.
+      parameters:
+      - in: query
+        name: status
+        schema:
+          type: string
+          x-spec-enum-id: b391b6736d09c105
+          enum:
+          - approved
+          - cancelled
+          - pending
+          - rejected
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - exports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /exports/placements:
+    get:
+      operationId: exports_placements_retrieve
+      description: The filtered list as an XLSX file. More than 50,000 rows is 400
+        `limit_exceeded`.
+      parameters:
+      - in: query
+        name: candidateId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: endsSoon
+        schema:
+          type: boolean
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - exports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /exports/rankings:
+    get:
+      operationId: exports_rankings_retrieve
+      description: The rankings of one period as an XLSX file.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Any day in the period.
+      - in: query
+        name: period
+        schema:
+          enum:
+          - week
+          - month
+          type: string
+          x-spec-enum-id: 1c756d8dbf92e66a
+          default: week
+          minLength: 1
+      - in: query
+        name: role
+        schema:
+          enum:
+          - bench_sales
+          - tech_recruiter
+          - support
+          - admin
+          type: string
+          x-spec-enum-id: a66040a8dced984f
+          minLength: 1
+      tags:
+      - exports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /exports/submissions:
+    get:
+      operationId: exports_submissions_retrieve
+      description: The filtered list as an XLSX file. More than 50,000 rows is 400
+        `limit_exceeded`.
+      parameters:
+      - in: query
+        name: candidateId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: client
+        schema:
+          type: string
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: isQuiet
+        schema:
+          type: boolean
+      - in: query
+        name: requirementId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            type: string
+            x-spec-enum-id: c6016ceb4d17e0cf
+            enum:
+            - interview
+            - placed
+            - rejected
+            - submitted
+            - withdrawn
+        explode: true
+        style: form
+      - in: query
+        name: userId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: vendor
+        schema:
+          type: string
+      tags:
+      - exports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /feedback:
     get:
       operationId: feedback_list
@@ -1910,6 +2340,225 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/HotlistCandidates'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports:
+    get:
+      operationId: imports_list
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedImportSummaryList'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: imports_create
+      description: Starts checking the file. Poll the import until its status is `ready`
+        or `failed`.
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports/{id}:
+    get:
+      operationId: imports_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: imports_partial_update
+      description: Changes how the file is read, and checks it again.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedImportOptionsRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: imports_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports/{id}/commit:
+    post:
+      operationId: imports_commit_create
+      description: Starts saving the ready rows. A repeated request changes nothing.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports/{id}/refused-rows:
+    get:
+      operationId: imports_refused_rows_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: A refusal.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports/{id}/undo:
+    post:
+      operationId: imports_undo_create
+      description: Starts removing the imported records that nobody has edited or
+        used.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
           description: ''
         4XX:
           description: A refusal.
@@ -4891,6 +5540,419 @@ components:
       required:
       - candidateIds
       - name
+    Import:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - candidates
+          - submissions
+          - users
+          type: string
+          x-spec-enum-id: 6eb5da123e3e83c4
+          readOnly: true
+        fileName:
+          type: string
+          readOnly: true
+        userName:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - checking
+          - ready
+          - importing
+          - completed
+          - undoing
+          - undone
+          - failed
+          type: string
+          x-spec-enum-id: 7eae368bb7344bbf
+          readOnly: true
+        failureMessage:
+          type: string
+          readOnly: true
+        validRowCount:
+          type: integer
+          readOnly: true
+        duplicateRowCount:
+          type: integer
+          readOnly: true
+        errorRowCount:
+          type: integer
+          readOnly: true
+        removedRowCount:
+          type: integer
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        committedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        progress:
+          type: number
+          format: double
+          readOnly: true
+        sheetIndex:
+          type: integer
+          readOnly: true
+        dateOrder:
+          enum:
+          - month_first
+          - day_first
+          - null
+          type: string
+          x-spec-enum-id: 5be3e54f260bcb88
+          readOnly: true
+          nullable: true
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportAnswer'
+          readOnly: true
+        preview:
+          allOf:
+          - $ref: '#/components/schemas/ImportPreview'
+          readOnly: true
+          nullable: true
+        hasRefusedRows:
+          type: boolean
+          readOnly: true
+      required:
+      - answers
+      - committedAt
+      - createdAt
+      - dateOrder
+      - duplicateRowCount
+      - errorRowCount
+      - failureMessage
+      - fileName
+      - hasRefusedRows
+      - id
+      - kind
+      - preview
+      - progress
+      - removedRowCount
+      - sheetIndex
+      - status
+      - userName
+      - validRowCount
+    ImportAnswer:
+      type: object
+      description: Reads `replacement` wherever the column of `field` holds `value`.
+        `label` is for display.
+      properties:
+        field:
+          type: string
+          maxLength: 40
+        value:
+          type: string
+          maxLength: 1000
+        replacement:
+          type: string
+          maxLength: 1000
+        label:
+          type: string
+          maxLength: 1000
+      required:
+      - field
+      - replacement
+      - value
+    ImportAnswerRequest:
+      type: object
+      description: Reads `replacement` wherever the column of `field` holds `value`.
+        `label` is for display.
+      properties:
+        field:
+          type: string
+          minLength: 1
+          maxLength: 40
+        value:
+          type: string
+          maxLength: 1000
+        replacement:
+          type: string
+          maxLength: 1000
+        label:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - field
+      - replacement
+      - value
+    ImportChoice:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        value:
+          type: string
+        label:
+          type: string
+      required:
+      - label
+      - value
+    ImportColumn:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        heading:
+          type: string
+        example:
+          type: string
+        field:
+          type: string
+          nullable: true
+      required:
+      - example
+      - field
+      - heading
+    ImportIssue:
+      type: object
+      description: One refused value, with the first of the rows that hold it.
+      properties:
+        field:
+          type: string
+          nullable: true
+        column:
+          type: string
+          nullable: true
+        value:
+          type: string
+        message:
+          type: string
+        hint:
+          type: string
+        choices:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportChoice'
+        canAnswer:
+          type: boolean
+        rowNumbers:
+          type: array
+          items:
+            type: integer
+        rowCount:
+          type: integer
+      required:
+      - canAnswer
+      - choices
+      - column
+      - field
+      - hint
+      - message
+      - rowCount
+      - rowNumbers
+      - value
+    ImportPreview:
+      type: object
+      description: '`issues`, `readyRows` and `duplicateRows` hold the first 100 of
+        each.'
+      properties:
+        sheets:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportSheet'
+        headingRowNumber:
+          type: integer
+        sensitiveHeadings:
+          type: array
+          items:
+            type: string
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        targetFields:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportTargetField'
+        ambiguousDate:
+          type: string
+          nullable: true
+          description: A date of the file that cannot be read without `dateOrder`.
+        issues:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportIssue'
+        readyRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+        duplicateRows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+      required:
+      - ambiguousDate
+      - columns
+      - duplicateRows
+      - headingRowNumber
+      - issues
+      - readyRows
+      - sensitiveHeadings
+      - sheets
+      - targetFields
+    ImportRow:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        rowNumber:
+          type: integer
+        title:
+          type: string
+        details:
+          type: array
+          items:
+            type: string
+        originalRowNumber:
+          type: integer
+          nullable: true
+      required:
+      - details
+      - originalRowNumber
+      - rowNumber
+      - title
+    ImportSheet:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        index:
+          type: integer
+        name:
+          type: string
+        rowCount:
+          type: integer
+        refusalMessage:
+          type: string
+      required:
+      - index
+      - name
+      - refusalMessage
+      - rowCount
+    ImportSummary:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - candidates
+          - submissions
+          - users
+          type: string
+          x-spec-enum-id: 6eb5da123e3e83c4
+          readOnly: true
+        fileName:
+          type: string
+          readOnly: true
+        userName:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - checking
+          - ready
+          - importing
+          - completed
+          - undoing
+          - undone
+          - failed
+          type: string
+          x-spec-enum-id: 7eae368bb7344bbf
+          readOnly: true
+        failureMessage:
+          type: string
+          readOnly: true
+        validRowCount:
+          type: integer
+          readOnly: true
+        duplicateRowCount:
+          type: integer
+          readOnly: true
+        errorRowCount:
+          type: integer
+          readOnly: true
+        removedRowCount:
+          type: integer
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        committedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - committedAt
+      - createdAt
+      - duplicateRowCount
+      - errorRowCount
+      - failureMessage
+      - fileName
+      - id
+      - kind
+      - removedRowCount
+      - status
+      - userName
+      - validRowCount
+    ImportTargetField:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        name:
+          type: string
+        label:
+          type: string
+        isRequired:
+          type: boolean
+        choices:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportChoice'
+      required:
+      - choices
+      - isRequired
+      - label
+      - name
+    ImportUploadRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        kind:
+          enum:
+          - candidates
+          - submissions
+          - users
+          type: string
+          x-spec-enum-id: 6eb5da123e3e83c4
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - kind
     Interview:
       type: object
       description: Base for a SyncedModel. Meta.fields must list id, updated_at and
@@ -5703,6 +6765,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedImportSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportSummary'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedInterviewList:
       type: object
       required:
@@ -6049,6 +7125,33 @@ components:
           type: string
           format: uuid
           writeOnly: true
+    PatchedImportOptionsRequest:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        sheetIndex:
+          type: integer
+          minimum: 0
+        mapping:
+          type: array
+          items:
+            type: string
+            nullable: true
+            minLength: 1
+          description: A field name, or null, for each column.
+          maxItems: 100
+        dateOrder:
+          enum:
+          - month_first
+          - day_first
+          type: string
+          x-spec-enum-id: 5be3e54f260bcb88
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportAnswerRequest'
+          maxItems: 1000
     PatchedInterviewRequest:
       type: object
       description: Base for a SyncedModel. Meta.fields must list id, updated_at and
