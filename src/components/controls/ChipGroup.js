@@ -1,0 +1,26 @@
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../assets/theme";
+import { Chip } from "./Chip";
+
+/** A one-tap choice among a few `options`. `label` is its accessible name. */
+export function ChipGroup({ label, options, value, onChange }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.options}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          aria-checked={option.value === value}
+          isSelected={option.value === value}
+          label={option.label}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+});

@@ -1,0 +1,41 @@
+import { ActiveFilterChip, Chip, ChipRow, FilterChip } from "../../../components";
+import { createOptions } from "../../../helpers/format";
+import { SUBMISSION_STATUSES } from "../lib/submissionStatuses";
+import { CandidateFilterChip } from "./CandidateFilterChip";
+import { DateRangeFilterChip } from "./DateRangeFilterChip";
+import { RecruiterFilterChip } from "./RecruiterFilterChip";
+import { VendorFilterChip } from "./VendorFilterChip";
+
+/** The filters that other screens set come first, so that they are visible without scrolling. */
+export function SubmissionFilters({ filters, onChange }) {
+  return (
+    <ChipRow>
+      {filters.isQuiet && (
+        <ActiveFilterChip label="Needs follow-up" onClear={() => onChange({ isQuiet: false })} />
+      )}
+      {filters.client && (
+        <ActiveFilterChip label={filters.client} onClear={() => onChange({ client: undefined })} />
+      )}
+      <DateRangeFilterChip
+        dateFrom={filters.dateFrom}
+        dateTo={filters.dateTo}
+        onChange={onChange}
+      />
+      <RecruiterFilterChip value={filters.userId} onChange={(userId) => onChange({ userId })} />
+      <VendorFilterChip value={filters.vendor} onChange={(vendor) => onChange({ vendor })} />
+      <FilterChip
+        label="Status"
+        options={createOptions(SUBMISSION_STATUSES)}
+        value={filters.status}
+        onChange={(status) => onChange({ status })}
+      />
+      <CandidateFilterChip
+        value={filters.candidateId}
+        onChange={(candidateId) => onChange({ candidateId })}
+      />
+      {!filters.isQuiet && (
+        <Chip label="Needs follow-up" onPress={() => onChange({ isQuiet: true })} />
+      )}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,63 @@
+import { Button, IconButton, isRecordGone, QueryScrollContent, Screen } from "../../components";
+import { useCurrentUser } from "../../features/session";
+import {
+  canEditSubmission,
+  isOpenSubmission,
+  SubmissionDetails,
+  SubmissionProgress,
+  submissionResource,
+  SubmissionSummary,
+  useSubmission,
+} from "../../features/submissions";
+
+export function SubmissionDetailScreen({ navigation, route }) {
+  const { submissionId } = route.params;
+  const user = useCurrentUser();
+  const query = useSubmission(submissionId);
+  const submission = isRecordGone(query) ? undefined : query.data;
+  const canEdit = submission !== undefined && canEditSubmission(submission, user);
+
+  const openForm = () => navigation.navigate("SubmissionForm", { submissionId });
+  const scheduleInterview = () =>
+    navigation.navigate("InterviewForm", { submissionId, candidateId: submission.candidateId });
+  const sendFeedback = () =>
+    navigation.navigate("FeedbackForm", {
+      toId: submission.userId,
+      targetType: "submission",
+      targetId: submissionId,
+      targetLabel: submissionResource.describeRecord(submission),
+    });
+
+  return (
+    <Screen
+      title="Submission"
+      action={
+        canEdit && <IconButton icon="create-outline" label="Edit submission" onPress={openForm} />
+      }
+      footer={
+        canEdit &&
+        isOpenSubmission(submission) && (
+          <Button label="Schedule interview" icon="calendar" onPress={scheduleInterview} />
+        )
+      }
+    >
+      <QueryScrollContent query={query}>
+        {() => (
+          <>
+            <SubmissionSummary submission={submission} />
+            <SubmissionProgress submission={submission} canEdit={canEdit} />
+            {user.role !== "support" && <SubmissionDetails submission={submission} />}
+            {user.role === "admin" && submission.userId !== user.id && (
+              <Button
+                label="Send feedback"
+                icon="chatbubble-outline"
+                variant="tonal"
+                onPress={sendFeedback}
+              />
+            )}
+          </>
+        )}
+      </QueryScrollContent>
+    </Screen>
+  );
+}
