@@ -1,11 +1,13 @@
 export { Button } from "./controls/Button";
 export { Chip, ChipRow } from "./controls/Chip";
+export { ChipGroup } from "./controls/ChipGroup";
 export { ActiveFilterChip, FilterChip } from "./controls/FilterChip";
 export { AddButton, IconButton } from "./controls/IconButton";
 export { SearchField } from "./controls/SearchField";
 export { SegmentedControl } from "./controls/SegmentedControl";
 export { SwitchRow } from "./controls/SwitchRow";
 export { TextButton } from "./controls/TextButton";
+export { ToggleFilterChip } from "./controls/ToggleFilterChip";
 export { Touchable } from "./controls/Touchable";
 export { useFilters } from "./controls/useFilters";
 export { AppText } from "./display/AppText";
