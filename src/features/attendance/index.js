@@ -1,0 +1,16 @@
+export { AttendanceHomeCard } from "./components/AttendanceHomeCard";
+export { AttendanceLinks } from "./components/AttendanceLinks";
+export { AttendanceMonth } from "./components/AttendanceMonth";
+export { AttendanceTotalsTiles } from "./components/AttendanceTotalsTiles";
+export { CorrectionFormFields } from "./components/CorrectionFormFields";
+export { CorrectionList } from "./components/CorrectionList";
+export { CorrectionMenuBadge } from "./components/CorrectionMenuBadge";
+export { DateStepper } from "./components/DateStepper";
+export { TeamAttendanceHomeSection } from "./components/TeamAttendanceHomeSection";
+export { TeamDayList } from "./components/TeamDayList";
+export { TeamMonthList } from "./components/TeamMonthList";
+export { TodayCard } from "./components/TodayCard";
+export { useAttendanceCalendar, useAttendanceToday } from "./hooks/useAttendanceQueries";
+export { useRequestCorrection } from "./hooks/useRequestCorrection";
+export { formatOfficeName } from "./lib/attendanceLabels";
+export { formatMonthParameter } from "./lib/months";

@@ -1,0 +1,2 @@
+export { LocationErrorSheet } from "./components/LocationErrorSheet";
+export { LocationError, readPosition } from "./lib/readPosition";

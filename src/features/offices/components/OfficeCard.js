@@ -1,0 +1,44 @@
+import {
+  AppText,
+  Badge,
+  Card,
+  Column,
+  Divider,
+  Icon,
+  IconText,
+  IconTile,
+  Row,
+} from "../../../components";
+import { formatCount, joinParts } from "../../../helpers/format";
+import { formatWallTime } from "../../../helpers/time";
+import { formatTimeZone } from "../../../helpers/timeZones";
+import { formatWorkingDays, isNightShift } from "../lib/officeHours";
+
+export function OfficeCard({ office, onPress }) {
+  return (
+    <Card onPress={onPress}>
+      <Row>
+        <IconTile icon="business" tone="accent" />
+        <Column gap="none" isFlexible>
+          <AppText variant="strong" numberOfLines={2}>
+            {office.name}
+          </AppText>
+          <AppText variant="secondary">
+            {joinParts(
+              formatCount(office.userCount, "person", "people"),
+              formatTimeZone(office.timeZone),
+            )}
+          </AppText>
+        </Column>
+        {isNightShift(office) && <Badge icon="moon" tone="violet" label="Nights" />}
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </Row>
+      <Divider />
+      <Row canWrap>
+        <IconText icon="calendar-outline" text={formatWorkingDays(office.workingDays)} />
+        <IconText icon="alarm-outline" text={`Due ${formatWallTime(office.lateThresholdTime)}`} />
+        <IconText icon="locate-outline" text={`${office.radiusM} m`} />
+      </Row>
+    </Card>
+  );
+}
