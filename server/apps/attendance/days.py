@@ -10,8 +10,8 @@ from django.db.models import Max, prefetch_related_objects
 from django.utils import timezone
 
 from apps.accounts.models import User
+from apps.accounts.workdays import Workday, find_workday, get_schedule_office
 from apps.attendance.models import Attendance
-from apps.attendance.workdays import Workday, find_workday, get_schedule_office
 from apps.companies.periods import add_months
 from apps.leave.dates import is_working_weekday, list_dates
 from apps.leave.models import Holiday, LeaveRequest

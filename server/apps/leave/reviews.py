@@ -36,7 +36,8 @@ class ReviewWorkflow:
     def announce_request(self, row: ReviewedRequest) -> None:
         admins = User.objects.filter(role=Role.ADMIN, active=True).exclude(pk=row.user_id)
         title = f"{row.user.full_name} sent a {self.request_name}"
-        self.announce_change(row, list(admins), title, row.reason)
+        # The reason can be medical, and a push can show on a lock screen.
+        self.announce_change(row, list(admins), title, note="")
 
     def record_decision(
         self, actor: User, row: ReviewedRequest, status: RequestStatus, comment: str

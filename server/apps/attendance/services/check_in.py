@@ -1,6 +1,7 @@
 from django.utils import timezone
 
 from apps.accounts.models import User
+from apps.accounts.workdays import Workday, find_workday
 from apps.attendance.errors import AlreadyCheckedInError, NoOfficeError, NotCheckedInError
 from apps.attendance.geofence import (
     Position,
@@ -9,7 +10,6 @@ from apps.attendance.geofence import (
     validate_position,
 )
 from apps.attendance.models import Attendance
-from apps.attendance.workdays import Workday, find_workday
 from apps.companies.models import Office
 from apps.core.writes import save_changes
 from apps.leave.reviews import lock_user, publish_user_change

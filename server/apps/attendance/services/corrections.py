@@ -5,6 +5,7 @@ from django.utils import timezone
 from rest_framework.exceptions import ValidationError
 
 from apps.accounts.models import User
+from apps.accounts.workdays import find_workday, get_workday, resolve_wall_time
 from apps.attendance.errors import (
     CorrectionNotPendingError,
     CorrectionOutdatedError,
@@ -13,7 +14,6 @@ from apps.attendance.errors import (
 )
 from apps.attendance.models import Attendance, Correction, CorrectionKind
 from apps.attendance.services.check_in import build_attendance, require_office
-from apps.attendance.workdays import find_workday, get_workday, resolve_wall_time
 from apps.companies.models import Office
 from apps.leave.models import RequestStatus
 from apps.leave.reviews import ReviewWorkflow, lock_user

@@ -4,9 +4,9 @@ from django.db.models import Q
 from django.utils import timezone
 
 from apps.accounts.models import User
+from apps.accounts.workdays import find_workday, get_workday
 from apps.attendance.errors import OfficeInUseError
 from apps.attendance.models import Attendance
-from apps.attendance.workdays import find_workday, get_workday
 from apps.companies.models import Office
 from apps.core.after_commit import publish_change
 from apps.core.writes import save_changes

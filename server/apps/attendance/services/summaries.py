@@ -6,6 +6,7 @@ from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from apps.accounts.models import User
+from apps.accounts.workdays import find_workday, get_schedule_office, get_workday
 from apps.attendance.days import (
     calculate_totals,
     get_current_days,
@@ -13,7 +14,6 @@ from apps.attendance.days import (
     list_attendance_days,
 )
 from apps.attendance.models import Attendance, Correction
-from apps.attendance.workdays import find_workday, get_schedule_office, get_workday
 from apps.leave.models import RequestStatus
 
 

@@ -2,8 +2,8 @@ from datetime import timedelta
 
 import factory
 
+from apps.accounts.workdays import get_workday
 from apps.attendance.models import Attendance
-from apps.attendance.workdays import get_workday
 from apps.core.tests.factories import CompanyRowFactory
 
 
