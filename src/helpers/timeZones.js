@@ -22,12 +22,21 @@ const ALIASES = {
   "America/Kentucky/Louisville": "America/New_York",
   "America/Toronto": "America/New_York",
   "Asia/Calcutta": "Asia/Kolkata",
+  "US/Arizona": "America/Phoenix",
+  "US/Central": "America/Chicago",
+  "US/Eastern": "America/New_York",
+  "US/Mountain": "America/Denver",
+  "US/Pacific": "America/Los_Angeles",
 };
+
+export function normalizeTimeZone(timeZone) {
+  return ALIASES[timeZone] ?? timeZone;
+}
 
 /** Returns { name, abbreviation }. An unlisted zone is named after its city. */
 export function describeTimeZone(timeZone) {
   const city = timeZone.split("/").at(-1).replaceAll("_", " ");
-  return TIME_ZONES[ALIASES[timeZone] ?? timeZone] ?? { name: city, abbreviation: city };
+  return TIME_ZONES[normalizeTimeZone(timeZone)] ?? { name: city, abbreviation: city };
 }
 
 export function formatTimeZone(timeZone) {

@@ -1,0 +1,159 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import {
+  Button,
+  ListRow,
+  OptionPicker,
+  Row,
+  RowGroup,
+  Sheet,
+  useConfirmation,
+} from "../../../components";
+import { useCurrentTime } from "../hooks/useCurrentTime";
+import { useSaveOutcome } from "../hooks/useInterviewWrites";
+import { INTERVIEW_OUTCOMES } from "../lib/interviewLabels";
+import { getInterviewPhase } from "../lib/interviewTimes";
+
+const HINT_BY_OUTCOME = {
+  cleared: "The candidate moves forward",
+  rejected: "The client passed on the candidate",
+  no_show: "The candidate didn't attend",
+  rescheduled: "It didn't take place and needs a new time",
+  cancelled: "It didn't take place and earns no points",
+  scheduled: "Reopen this interview",
+};
+const FOLLOW_UP_LABEL_BY_OUTCOME = {
+  cleared: "Schedule next round",
+  no_show: "Schedule again",
+  rescheduled: "Schedule new time",
+};
+
+function OutcomeButton({ interview, ...buttonProps }) {
+  const saveOutcome = useSaveOutcome(interview);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const options = Object.entries(HINT_BY_OUTCOME)
+    .filter(([value]) => value !== interview.outcome)
+    .map(([value, hint]) => ({ value, hint, label: INTERVIEW_OUTCOMES[value].label }));
+  return (
+    <>
+      <Button onPress={() => setIsPickerVisible(true)} {...buttonProps} />
+      {isPickerVisible && (
+        <OptionPicker
+          title="How did it go?"
+          options={options}
+          onSelect={saveOutcome}
+          onClose={() => setIsPickerVisible(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function RescheduleButton({ interview }) {
+  const navigation = useNavigation();
+  const saveOutcome = useSaveOutcome(interview);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function openTimeForm() {
+    setIsSheetVisible(false);
+    navigation.navigate("InterviewForm", { interviewId: interview.id, isTimeOnly: true });
+  }
+
+  function markRescheduled() {
+    setIsSheetVisible(false);
+    saveOutcome("rescheduled");
+  }
+
+  return (
+    <>
+      <Button
+        isCompact
+        variant="tonal"
+        label="Reschedule"
+        onPress={() => setIsSheetVisible(true)}
+        style={styles.sharedWidth}
+      />
+      {isSheetVisible && (
+        <Sheet title="Reschedule" onClose={() => setIsSheetVisible(false)}>
+          <RowGroup>
+            <ListRow
+              icon="calendar"
+              tone="accent"
+              title="Pick a new time"
+              subtitle="Moves this interview and its reminder"
+              onPress={openTimeForm}
+            />
+            <ListRow
+              icon="hourglass"
+              tone="warning"
+              title="No new time yet"
+              subtitle="Marks it as rescheduled until you have one"
+              onPress={markRescheduled}
+            />
+          </RowGroup>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function CancelButton({ interview }) {
+  const requestConfirmation = useConfirmation();
+  const saveOutcome = useSaveOutcome(interview);
+
+  async function handlePress() {
+    const isConfirmed = await requestConfirmation({
+      icon: "calendar-clear",
+      title: "Cancel this interview?",
+      message: "It stays in your history, with no reminder and no points.",
+      confirmLabel: "Yes, cancel it",
+      cancelLabel: "Keep it",
+      isDestructive: true,
+    });
+    if (isConfirmed) await saveOutcome("cancelled");
+  }
+
+  return (
+    <Button
+      isCompact
+      variant="danger"
+      label="Cancel interview"
+      onPress={handlePress}
+      style={styles.sharedWidth}
+    />
+  );
+}
+
+/** The footer of Interview Detail, for a user who may edit `interview`. */
+export function InterviewActions({ interview }) {
+  const navigation = useNavigation();
+  const phase = getInterviewPhase(interview, useCurrentTime());
+  if (phase === "closed") {
+    const followUpLabel = FOLLOW_UP_LABEL_BY_OUTCOME[interview.outcome];
+    const openForm = () =>
+      navigation.navigate("InterviewForm", { previousInterviewId: interview.id });
+    return (
+      <>
+        {followUpLabel && <Button label={followUpLabel} icon="calendar" onPress={openForm} />}
+        <OutcomeButton interview={interview} isCompact variant="tonal" label="Change outcome" />
+      </>
+    );
+  }
+  return (
+    <>
+      {phase !== "upcoming" && (
+        <OutcomeButton interview={interview} label="Record outcome" icon="checkmark-circle" />
+      )}
+      <Row canWrap gap="sm">
+        <RescheduleButton interview={interview} />
+        <CancelButton interview={interview} />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sharedWidth: { flexGrow: 1 },
+});

@@ -1,0 +1,114 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../../assets/theme";
+import { ListRow, RowGroup, SectionHeader } from "../../../components";
+import { useCurrentUser } from "../../session";
+import { useCurrentTime } from "../hooks/useCurrentTime";
+import { useRefetchOnStart } from "../hooks/useRefetchOnStart";
+import { getInterviewPhase } from "../lib/interviewTimes";
+import { InterviewRow } from "./InterviewRow";
+import { JoinMeetingButton } from "./JoinMeetingButton";
+
+function CurrentSection({ interviews }) {
+  if (interviews.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="Happening now" />
+      <RowGroup>
+        {interviews.map((interview) => (
+          <View key={interview.id}>
+            <InterviewRow interview={interview} tone="success" />
+            {Boolean(interview.meetingUrl) && (
+              <JoinMeetingButton
+                isCompact
+                variant="tonal"
+                meetingUrl={interview.meetingUrl}
+                style={styles.joinButton}
+              />
+            )}
+          </View>
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+function UpcomingSection({ interviews }) {
+  const navigation = useNavigation();
+  const { role } = useCurrentUser();
+  const seeAllAction = {
+    label: "See all",
+    "aria-label": "See all interviews",
+    onPress: () => navigation.navigate("Interviews"),
+  };
+  return (
+    <>
+      <SectionHeader
+        title={role === "support" ? "Interviews to prepare" : "Next interviews"}
+        action={seeAllAction}
+      />
+      <RowGroup>
+        {interviews.map((interview) => (
+          <InterviewRow key={interview.id} interview={interview} tone="accent" />
+        ))}
+        {interviews.length === 0 && (
+          <ListRow
+            icon="calendar"
+            tone="violet"
+            title="Nothing coming up"
+            subtitle="Schedule an interview"
+            onPress={() => navigation.navigate("InterviewForm")}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+function EndedSection({ interviews }) {
+  const navigation = useNavigation();
+  if (interviews.length === 0) return null;
+  const seeAllAction = {
+    label: "See all",
+    "aria-label": "See all outcomes to record",
+    onPress: () => navigation.push("Interviews", { needsOutcome: true }),
+  };
+  return (
+    <>
+      <SectionHeader title="Outcomes to record" action={seeAllAction} />
+      <RowGroup>
+        {interviews.map((interview) => (
+          <InterviewRow key={interview.id} interview={interview} tone="warning" />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+export function InterviewsHomeSection({ home }) {
+  const now = useCurrentTime();
+  const { currentInterviews, upcomingInterviews, interviewsNeedingOutcome } = home;
+  useRefetchOnStart(upcomingInterviews?.[0]);
+  if (!upcomingInterviews) return null;
+
+  // Rows are regrouped by the current time, because `home` may have been cached hours ago.
+  const interviews = [
+    ...currentInterviews,
+    ...upcomingInterviews,
+    ...(interviewsNeedingOutcome ?? []),
+  ];
+  const filterByPhase = (phase) =>
+    interviews.filter((row) => getInterviewPhase(row, now) === phase);
+  return (
+    <>
+      <CurrentSection interviews={filterByPhase("current")} />
+      <UpcomingSection interviews={filterByPhase("upcoming")} />
+      {interviewsNeedingOutcome && <EndedSection interviews={filterByPhase("ended")} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  joinButton: { marginHorizontal: spacing.md, marginBottom: spacing.md },
+});
