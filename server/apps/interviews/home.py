@@ -22,7 +22,7 @@ class InterviewsHomeSerializer(ApiSerializer):
 def get_interviews_home(user: User) -> dict[str, Any]:
     now = timezone.now()
     open_interviews = Interview.objects.filter_visible_rows(user).filter_open()
-    interviews = open_interviews.select_related("candidate").order_by("starts_at", "id")
+    interviews = open_interviews.select_candidate_name().order_by("starts_at", "id")
     fields = {
         "current_interviews": list(interviews.filter_overlapping(now, now)[:MAX_CURRENT_COUNT]),
         "upcoming_interviews": list(interviews.filter(starts_at__gte=now)[:MAX_ROW_COUNT]),

@@ -50,6 +50,11 @@ class InterviewQuerySet(models.QuerySet["Interview"]):
             return self.filter(support_user=user)
         return self.filter(build_visibility_condition(user))
 
+    def select_candidate_name(self) -> Self:
+        """Join the candidate's name without loading their other columns."""
+        field_names = [field.name for field in self.model._meta.concrete_fields]
+        return self.select_related("candidate").only(*field_names, "candidate__full_name")
+
     def filter_by_participant(self, user_id: UUID) -> Self:
         return self.filter(models.Q(user_id=user_id) | models.Q(support_user_id=user_id))
 

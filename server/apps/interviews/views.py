@@ -28,7 +28,7 @@ class InterviewViewSet(
     RetrieveModelMixin,
     VisibleRowsViewSet,
 ):
-    queryset = Interview.objects.select_related("candidate")
+    queryset = Interview.objects.select_candidate_name()
     serializer_class = InterviewSerializer
     filterset_class = InterviewFilterSet
     permission_classes = [IsParticipantOrReadOnly]
