@@ -11,7 +11,7 @@ import {
   Sheet,
   useConfirmation,
 } from "../../../components";
-import { useCurrentTime } from "../hooks/useCurrentTime";
+import { useNow } from "../../../helpers/useNow";
 import { useSaveOutcome } from "../hooks/useInterviewWrites";
 import { INTERVIEW_OUTCOMES } from "../lib/interviewLabels";
 import { getInterviewPhase } from "../lib/interviewTimes";
@@ -129,7 +129,7 @@ function CancelButton({ interview }) {
 /** The footer of Interview Detail, for a user who may edit `interview`. */
 export function InterviewActions({ interview }) {
   const navigation = useNavigation();
-  const phase = getInterviewPhase(interview, useCurrentTime());
+  const phase = getInterviewPhase(interview, useNow());
   if (phase === "closed") {
     const followUpLabel = FOLLOW_UP_LABEL_BY_OUTCOME[interview.outcome];
     const openForm = () =>

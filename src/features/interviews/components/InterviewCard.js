@@ -1,8 +1,8 @@
 import { AppText, Avatar, Card, Column, Divider, IconText, Row } from "../../../components";
+import { useNow } from "../../../helpers/useNow";
 import { useColleague } from "../../colleagues";
 import { useCurrentUser } from "../../session";
 import { RecordStatusBadge } from "../../sync";
-import { useCurrentTime } from "../hooks/useCurrentTime";
 import {
   describeInterviewStatus,
   formatClientAndVendor,
@@ -28,7 +28,7 @@ function OtherParticipants({ interview }) {
 }
 
 export function InterviewCard({ interview, onPress, showDate = true, showCandidate = true }) {
-  const now = useCurrentTime();
+  const now = useNow();
   const { zoneTime, deviceTime } = describeStartTime(interview, { includesDate: showDate });
   const mode = INTERVIEW_MODES[interview.mode];
   const roundLabel = INTERVIEW_ROUNDS[interview.round].label;

@@ -1,46 +1,13 @@
 import { ActiveFilterChip, Chip, ChipRow, FilterChip } from "../../../components";
 import { createOptions } from "../../../helpers/format";
-import { formatDate, formatDateRange } from "../../../helpers/time";
-import { useCandidate } from "../../candidates";
 import { useColleagueOptions } from "../../colleagues";
 import { useCurrentUser } from "../../session";
+import { CandidateFilterChip, DateRangeFilterChip } from "../../submissions";
 import { INTERVIEW_OUTCOMES, INTERVIEW_ROUNDS } from "../lib/interviewLabels";
 
 const OUTCOME_OPTIONS = createOptions(INTERVIEW_OUTCOMES).filter(
   ({ value }) => value !== "scheduled",
 );
-
-function formatDateFilter({ dateFrom, dateTo }) {
-  if (dateFrom && dateTo) return formatDateRange(dateFrom, dateTo);
-  return dateFrom ? `From ${formatDate(dateFrom)}` : `Until ${formatDate(dateTo)}`;
-}
-
-/** The chips of the filters that only a link from another screen sets. */
-function LinkedFilterChips({ filters, onChange }) {
-  const candidate = useCandidate(filters.candidateId).data;
-  return (
-    <>
-      {(filters.dateFrom || filters.dateTo) && (
-        <ActiveFilterChip
-          label={formatDateFilter(filters)}
-          onClear={() => onChange({ dateFrom: undefined, dateTo: undefined })}
-        />
-      )}
-      {filters.candidateId && (
-        <ActiveFilterChip
-          label={candidate?.fullName ?? "One candidate"}
-          onClear={() => onChange({ candidateId: undefined })}
-        />
-      )}
-      {filters.submissionId && (
-        <ActiveFilterChip
-          label="One submission"
-          onClear={() => onChange({ submissionId: undefined })}
-        />
-      )}
-    </>
-  );
-}
 
 function OutcomeChips({ filters, onChange }) {
   if (filters.needsOutcome) {
@@ -73,8 +40,12 @@ export function InterviewFilters({ period, filters, onChange }) {
   if (period === "upcoming" && !isAdmin && Object.keys(filters).length === 0) return null;
   return (
     <ChipRow>
-      <LinkedFilterChips filters={filters} onChange={onChange} />
-      {period !== "upcoming" && <OutcomeChips filters={filters} onChange={onChange} />}
+      {filters.submissionId && (
+        <ActiveFilterChip
+          label="One submission"
+          onClear={() => onChange({ submissionId: undefined })}
+        />
+      )}
       {(isAdmin || filters.userId) && (
         <FilterChip
           label="Person"
@@ -83,6 +54,16 @@ export function InterviewFilters({ period, filters, onChange }) {
           onChange={(userId) => onChange({ userId })}
         />
       )}
+      <DateRangeFilterChip
+        dateFrom={filters.dateFrom}
+        dateTo={filters.dateTo}
+        onChange={onChange}
+      />
+      {period !== "upcoming" && <OutcomeChips filters={filters} onChange={onChange} />}
+      <CandidateFilterChip
+        value={filters.candidateId}
+        onChange={(candidateId) => onChange({ candidateId })}
+      />
       <FilterChip
         label="Round"
         options={createOptions(INTERVIEW_ROUNDS)}

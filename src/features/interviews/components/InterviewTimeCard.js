@@ -1,8 +1,8 @@
 import { AppText, Column, GradientCard, Row } from "../../../components";
 import { joinParts } from "../../../helpers/format";
 import { formatDate, formatDateAs, getDateString } from "../../../helpers/time";
+import { useNow } from "../../../helpers/useNow";
 import { RecordStatusBadge } from "../../sync";
-import { useCurrentTime } from "../hooks/useCurrentTime";
 import { describeInterviewStatus, INTERVIEW_MODES, INTERVIEW_ROUNDS } from "../lib/interviewLabels";
 import {
   describeStartTime,
@@ -13,7 +13,7 @@ import {
 import { JoinMeetingButton } from "./JoinMeetingButton";
 
 export function InterviewTimeCard({ interview }) {
-  const now = useCurrentTime();
+  const now = useNow();
   const { startsAt, timeZone, meetingUrl } = interview;
   const date = getDateString(startsAt, timeZone);
   const { deviceTime } = describeStartTime(interview);

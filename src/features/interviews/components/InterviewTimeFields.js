@@ -2,9 +2,9 @@ import { useWatch } from "react-hook-form";
 
 import { ChoiceField, DateField, Notice, Row, SelectField, TimeField } from "../../../components";
 import { createTimeZoneOptions } from "../../../helpers/timeZones";
+import { useNow } from "../../../helpers/useNow";
 import { ColleagueField } from "../../colleagues";
 import { useCurrentUser } from "../../session";
-import { useCurrentTime } from "../hooks/useCurrentTime";
 import { getStartInstant } from "../lib/interviewForm";
 import { INTERVIEW_OUTCOMES } from "../lib/interviewLabels";
 import { describeStartTime, formatDuration, hasStarted } from "../lib/interviewTimes";
@@ -34,7 +34,7 @@ function createDurationOptions(currentMinutes) {
 /** The time, the support person and their clashes. `interviewId` is set for a stored interview. */
 export function InterviewTimeFields({ interviewId }) {
   const { role } = useCurrentUser();
-  const now = useCurrentTime();
+  const now = useNow();
   const [storedStartsAt, date, time, timeZone, durationMinutes] = useWatch({
     name: ["storedStartsAt", "date", "time", "timeZone", "durationMinutes"],
   });

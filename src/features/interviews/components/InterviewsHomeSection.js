@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../assets/theme";
 import { ListRow, RowGroup, SectionHeader } from "../../../components";
+import { useNow } from "../../../helpers/useNow";
 import { useCurrentUser } from "../../session";
-import { useCurrentTime } from "../hooks/useCurrentTime";
 import { useRefetchOnStart } from "../hooks/useRefetchOnStart";
 import { getInterviewPhase } from "../lib/interviewTimes";
 import { InterviewRow } from "./InterviewRow";
@@ -87,7 +87,7 @@ function EndedSection({ interviews }) {
 }
 
 export function InterviewsHomeSection({ home }) {
-  const now = useCurrentTime();
+  const now = useNow();
   const { currentInterviews, upcomingInterviews, interviewsNeedingOutcome } = home;
   useRefetchOnStart(upcomingInterviews?.[0]);
   if (!upcomingInterviews) return null;
