@@ -17,6 +17,13 @@ test("candidate screens are accessible", async ({ app }) => {
   await app.pressControl("Clear filters");
   await app.page.getByRole("button", { name: /yrs/ }).first().click();
   await app.checkScreen("candidates/detail");
+  await app.pressControl(/^Interviews/, "tab");
+  await app.checkScreen("candidates/detail-interviews");
+  await app.pressControl("Profile", "tab");
+  await app.checkScreen("candidates/detail-profile");
+  await app.pressControl(/^Timeline/);
+  await app.checkScreen("candidates/timeline");
+  await app.pressControl("Back");
   await app.pressControl("Edit candidate");
   await app.fillField("Rate ($/hr)", "900");
   await app.pressControl("Save candidate");

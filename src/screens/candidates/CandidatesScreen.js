@@ -12,6 +12,7 @@ import {
   useCandidateCount,
   useCandidateList,
 } from "../../features/candidates";
+import { ExportButton } from "../../features/exports";
 import { useCurrentUser } from "../../features/session";
 
 const SCOPE_BY_ROLE = { admin: "in your company", support: "that you support" };
@@ -49,7 +50,14 @@ export function CandidatesScreen({ navigation, route }) {
     <Screen
       title="Candidates"
       subtitle={count > 0 && `${count.toLocaleString("en-US")} ${scope}`}
-      action={openForm && <AddButton label="New candidate" onPress={openForm} />}
+      action={
+        openForm && (
+          <>
+            <ExportButton kind="candidates" filters={filters} />
+            <AddButton label="New candidate" onPress={openForm} />
+          </>
+        )
+      }
     >
       <PagedList
         query={query}

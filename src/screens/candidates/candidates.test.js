@@ -67,3 +67,18 @@ describe("Candidate Form", () => {
     expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
   });
 });
+
+describe("Candidate Detail", () => {
+  it("appends the candidate to the chosen hotlist", async () => {
+    const app = createTestApp();
+    const candidateIds = [app.api.insertRow("candidates").id, app.api.insertRow("candidates").id];
+    const hotlist = app.api.insertRow("hotlists", { candidateIds: [candidateIds[0]] });
+    await app.signIn();
+    await app.openScreen("CandidateDetail", { candidateId: candidateIds[1] });
+    await pressControl("Add to hotlist");
+
+    await pressControl(/Weekly bench/);
+
+    await waitFor(() => expect(hotlist.candidateIds).toEqual(candidateIds));
+  });
+});

@@ -3,6 +3,7 @@ import { useState } from "react";
 
 import { Badge, Button, ListRow, RowGroup, Sheet, useToast } from "../../../components";
 import { formatCount } from "../../../helpers/format";
+import { useCurrentUser } from "../../session";
 import { useHotlistList } from "../hooks/useHotlistQueries";
 import { useAddToHotlist } from "../hooks/useHotlistWrites";
 import { isMarketable } from "../lib/hotlistText";
@@ -32,10 +33,11 @@ function HotlistChoices({ candidateId, onCreate, onSelect }) {
 
 export function AddToHotlistButton({ candidate, style }) {
   const navigation = useNavigation();
+  const { role } = useCurrentUser();
   const toast = useToast();
   const addition = useAddToHotlist(candidate.id);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  if (!isMarketable(candidate)) return null;
+  if (role === "support" || !isMarketable(candidate)) return null;
 
   function createHotlist() {
     setIsSheetVisible(false);
