@@ -2,7 +2,7 @@ import { Modal, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { Screen } from "../layout/Screen";
+import { Screen, ScreenBannerContext } from "../layout/Screen";
 
 /** A full-screen picker that is open while it is mounted. It covers sheets and toasts. */
 export function ModalScreen({ title, onClose, children, ...screenProps }) {
@@ -15,9 +15,12 @@ export function ModalScreen({ title, onClose, children, ...screenProps }) {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <Screen title={title} onClose={onClose} {...screenProps}>
-          {children}
-        </Screen>
+        {/* The banner opens a screen, which would appear underneath the modal. */}
+        <ScreenBannerContext value={null}>
+          <Screen title={title} onClose={onClose} {...screenProps}>
+            {children}
+          </Screen>
+        </ScreenBannerContext>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -29,6 +29,10 @@ function CandidateForm({ title, candidate }) {
   }
 
   async function handleDelete() {
+    if (candidate.syncState) {
+      form.setError("root", { message: "Sync or discard your changes before deleting" });
+      return;
+    }
     const isConfirmed = await requestConfirmation({
       icon: "trash",
       title: `Delete ${candidate.fullName}?`,

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { ListRow, RowGroup, SectionHeader } from "../../components";
+import { ListRow, Notice, RowGroup, SectionHeader } from "../../components";
 import { CandidateDetails, ResumeSection } from "../../features/candidates";
 import { useCurrentUser } from "../../features/session";
 import { PlacementCard, usePlacementList } from "../../features/submissions";
@@ -65,6 +65,14 @@ function CandidateLinks({ candidate }) {
 
 export function CandidateProfileTab({ candidate }) {
   if (useCurrentUser().role === "support") return <CandidateDetails candidate={candidate} />;
+  if (candidate.syncState) {
+    return (
+      <>
+        <Notice message="The résumé and timeline open once your changes have synced." />
+        <CandidateDetails candidate={candidate} />
+      </>
+    );
+  }
   return (
     <>
       <ResumeSection candidate={candidate} />

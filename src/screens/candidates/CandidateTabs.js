@@ -76,7 +76,6 @@ export function CandidateTabs({ query, tab, onTabChange }) {
         renderRow={(interview) => (
           <InterviewCard
             interview={interview}
-            showDate
             showCandidate={false}
             onPress={() => navigation.navigate("InterviewDetail", { interviewId: interview.id })}
           />

@@ -59,6 +59,7 @@ export function AddToHotlistButton({ candidate, style }) {
         icon="flame-outline"
         variant="tonal"
         isCompact
+        isDisabled={Boolean(candidate.syncState)}
         isBusy={addition.isPending}
         onPress={() => setIsSheetVisible(true)}
         style={style}
