@@ -20,6 +20,7 @@ export function createSignInRoutes() {
       if (body.code === code) return { data: { name } };
       return createRefusal(404, "company_not_found", "Company code not recognised");
     },
+    "GET /auth/sign-up": () => ({ data: { isAvailable: false } }),
     "POST /auth/login": ({ body }, api) => {
       const user = Object.values(api.users).find(({ email }) => email === body.email);
       if (user && body.password === demoLogins.password) {

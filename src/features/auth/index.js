@@ -1,2 +1,17 @@
+export {
+  CodeField,
+  CompanyEmailField,
+  NewPasswordField,
+  OneTimeCodeField,
+} from "./components/AuthFields";
 export { AuthLayout } from "./components/AuthLayout";
-export { useCompanyLookup, useSignIn } from "./hooks/useSignIn";
+export { ResendCodeButton } from "./components/ResendCodeButton";
+export { useChangePassword } from "./hooks/useChangePassword";
+export {
+  useAcceptInvite,
+  useCompanyLookup,
+  useRequestResetCode,
+  useResetPassword,
+  useSignIn,
+} from "./hooks/useSignIn";
+export { useIsSignUpAvailable, useSignUp } from "./hooks/useSignUp";

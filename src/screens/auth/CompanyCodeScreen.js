@@ -1,8 +1,7 @@
 import { useForm } from "react-hook-form";
-import { StyleSheet } from "react-native";
 
-import { AppText, SubmitButton, TextField, useFormSubmit } from "../../components";
-import { AuthLayout, useCompanyLookup } from "../../features/auth";
+import { AppText, SubmitButton, TextButton, useFormSubmit } from "../../components";
+import { AuthLayout, CodeField, useCompanyLookup, useIsSignUpAvailable } from "../../features/auth";
 
 const CODE_RULES = {
   validate: (code) => /^\S{6,10}$/.test(code.trim()) || "A company code has 6 to 10 characters",
@@ -11,6 +10,7 @@ const CODE_RULES = {
 export function CompanyCodeScreen({ navigation }) {
   const form = useForm({ defaultValues: { code: "" } });
   const lookUpCompany = useCompanyLookup();
+  const isSignUpAvailable = useIsSignUpAvailable();
   const submitForm = useFormSubmit(form, async ({ code }) => {
     try {
       await lookUpCompany(code);
@@ -23,24 +23,20 @@ export function CompanyCodeScreen({ navigation }) {
 
   return (
     <AuthLayout form={form} title="Benchline" subtitle="Your team's day, live.">
-      <TextField
+      <CodeField
         name="code"
         label="Company code"
         rules={CODE_RULES}
-        autoCapitalize="characters"
-        autoCorrect={false}
         enterKeyHint="go"
         onSubmitEditing={submitForm}
-        style={styles.code}
       />
       <SubmitButton label="Continue" onPress={submitForm} />
       <AppText variant="secondary" align="center">
         Your admin gives you this code with your login.
       </AppText>
+      {isSignUpAvailable && (
+        <TextButton label="Set up a company" onPress={() => navigation.navigate("SignUp")} />
+      )}
     </AuthLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { fontWeight: "700", letterSpacing: 2 },
-});

@@ -1,34 +1,28 @@
 import { useForm } from "react-hook-form";
 
 import {
+  Button,
   Notice,
   PasswordField,
+  Row,
   SubmitButton,
   TextButton,
-  TextField,
   useFormSubmit,
 } from "../../components";
-import { AuthLayout, useSignIn } from "../../features/auth";
+import { AuthLayout, CompanyEmailField, useSignIn } from "../../features/auth";
 import { useSessionState } from "../../features/session";
-import { EMAIL_RULES } from "../../helpers/formRules";
 
 export function SignInScreen({ navigation }) {
   const { company, signOutMessage } = useSessionState();
   const form = useForm({ defaultValues: { email: "", password: "" } });
   const submitForm = useFormSubmit(form, useSignIn());
+  const openWithEmail = (routeName) =>
+    navigation.navigate(routeName, { email: form.getValues("email") });
 
   return (
     <AuthLayout form={form} title={company.name} subtitle="Sign in with your company email.">
       {signOutMessage && <Notice tone="warning" title={signOutMessage} />}
-      <TextField
-        name="email"
-        label="Company email"
-        rules={{ ...EMAIL_RULES, required: "Enter your company email" }}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="username"
-      />
+      <CompanyEmailField />
       <PasswordField
         name="password"
         label="Password"
@@ -37,7 +31,16 @@ export function SignInScreen({ navigation }) {
         onSubmitEditing={submitForm}
       />
       <SubmitButton label="Sign in" onPress={submitForm} />
-      <TextButton label="Change company" onPress={() => navigation.popTo("CompanyCode")} />
+      <Button
+        label="Accept an invite"
+        icon="mail-open-outline"
+        variant="tonal"
+        onPress={() => openWithEmail("AcceptInvite")}
+      />
+      <Row gap="none" justify="space-around" canWrap>
+        <TextButton label="Forgot password?" onPress={() => openWithEmail("ForgotPassword")} />
+        <TextButton label="Change company" onPress={() => navigation.popTo("CompanyCode")} />
+      </Row>
     </AuthLayout>
   );
 }

@@ -1,1 +1,5 @@
-export const companyRoutes = [];
+import { CompanySettingsScreen } from "./CompanySettingsScreen";
+
+export const companyRoutes = [
+  { name: "CompanySettings", component: CompanySettingsScreen, roles: ["admin"] },
+];

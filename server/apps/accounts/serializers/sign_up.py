@@ -11,7 +11,7 @@ class SignUpAvailabilitySerializer(ApiSerializer):
 
 
 class SignUpSerializer(ApiSerializer):
-    company_name = serializers.CharField(max_length=MAX_TEXT_LENGTH)
+    name = serializers.CharField(max_length=MAX_TEXT_LENGTH, help_text="The company's name.")
     time_zone = serializers.CharField(validators=[validate_time_zone])
     full_name = serializers.CharField(max_length=MAX_TEXT_LENGTH)
     email = serializers.EmailField(max_length=254)

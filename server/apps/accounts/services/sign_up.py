@@ -65,8 +65,8 @@ def confirm_sign_up(fields: dict[str, Any]) -> User:
 
     admin.company = Company.objects.create(
         id=company_id,
-        name=fields["company_name"],
-        code=generate_company_code(fields["company_name"]),
+        name=fields["name"],
+        code=generate_company_code(fields["name"]),
         allowed_domains=[admin.email.rpartition("@")[2]],
         time_zone=fields["time_zone"],
     )

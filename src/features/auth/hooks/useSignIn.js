@@ -1,7 +1,13 @@
 import { useDispatch } from "react-redux";
 
 import { selectCompany, startSession, useSessionState } from "../../session";
-import { postCompanyCode, postLogin } from "../api/authApi";
+import {
+  postCompanyCode,
+  postInviteAcceptance,
+  postLogin,
+  postPasswordReset,
+  postResetCodeRequest,
+} from "../api/authApi";
 
 export function useCompanyLookup() {
   const dispatch = useDispatch();
@@ -11,10 +17,28 @@ export function useCompanyLookup() {
   };
 }
 
-export function useSignIn() {
+/** Returns a function that posts its fields for the selected company and starts the session. */
+function useSessionRequest(postRequest) {
   const dispatch = useDispatch();
   const { company } = useSessionState();
-  return async function signIn({ email, password }) {
-    await dispatch(startSession(await postLogin({ companyCode: company.code, email, password })));
+  return async function requestSession(fields) {
+    await dispatch(startSession(await postRequest({ companyCode: company.code, ...fields })));
   };
+}
+
+export function useSignIn() {
+  return useSessionRequest(postLogin);
+}
+
+export function useAcceptInvite() {
+  return useSessionRequest(postInviteAcceptance);
+}
+
+export function useResetPassword() {
+  return useSessionRequest(postPasswordReset);
+}
+
+export function useRequestResetCode() {
+  const { company } = useSessionState();
+  return (email) => postResetCodeRequest({ companyCode: company.code, email });
 }
