@@ -1,1 +1,2 @@
+export { AppearanceControl } from "./components/AppearanceControl";
 export { AppearanceProvider } from "./components/AppearanceProvider";

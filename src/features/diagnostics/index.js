@@ -1,1 +1,1 @@
-export { Fragment as ErrorBoundary } from "react";
+export { ErrorBoundary } from "./components/ErrorBoundary";

@@ -5,35 +5,75 @@ import {
   Card,
   Column,
   DetailRow,
+  ListRow,
   Row,
   RowGroup,
   Screen,
   ScrollContent,
+  SectionHeader,
 } from "../../components";
+import { AppearanceControl } from "../../features/appearance";
+import { BiometricToggleRow } from "../../features/biometrics";
 import { useCurrentUser, useSignOut } from "../../features/session";
+import { formatCount } from "../../helpers/format";
 import { ROLES } from "../../helpers/roles";
+import { useServices } from "../../services";
 
-export function ProfileScreen() {
+function AccountSummary({ user }) {
+  const target = user.weeklySubmissionTarget;
+  return (
+    <>
+      <Card>
+        <Row>
+          <Avatar name={user.fullName} size={56} />
+          <Column gap="none" isFlexible>
+            <AppText variant="title">{user.fullName}</AppText>
+            <AppText variant="secondary">{user.email}</AppText>
+          </Column>
+        </Row>
+      </Card>
+      <RowGroup>
+        <DetailRow label="Role" value={ROLES[user.role].label} />
+        <DetailRow label="Office" value={user.office?.name ?? "Not assigned"} />
+        {target > 0 && (
+          <DetailRow label="Weekly target" value={formatCount(target, "submission")} />
+        )}
+        <DetailRow label="Company code" value={user.company.code} />
+      </RowGroup>
+    </>
+  );
+}
+
+export function ProfileScreen({ navigation }) {
   const user = useCurrentUser();
+  const { system } = useServices();
   const confirmSignOut = useSignOut();
   return (
-    <Screen title="Profile">
+    <Screen title="Profile" subtitle={user.company.name}>
       <ScrollContent>
-        <Card>
-          <Row>
-            <Avatar name={user.fullName} size={56} />
-            <Column gap="none" isFlexible>
-              <AppText variant="title">{user.fullName}</AppText>
-              <AppText variant="secondary">{user.email}</AppText>
-            </Column>
-          </Row>
-        </Card>
+        <AccountSummary user={user} />
+        <SectionHeader title="Appearance" />
+        <AppearanceControl />
+        <SectionHeader title="Security and privacy" />
         <RowGroup>
-          <DetailRow label="Company" value={user.company.name} />
-          <DetailRow label="Role" value={ROLES[user.role].label} />
-          <DetailRow label="Office" value={user.office?.name ?? "Not assigned"} />
+          <ListRow
+            icon="key"
+            tone="accent"
+            title="Change password"
+            onPress={() => navigation.navigate("ChangePassword")}
+          />
+          <BiometricToggleRow />
+          <ListRow
+            icon="shield-checkmark"
+            tone="success"
+            title="Privacy"
+            onPress={() => navigation.navigate("Privacy")}
+          />
         </RowGroup>
         <Button label="Sign out" icon="log-out-outline" variant="danger" onPress={confirmSignOut} />
+        <AppText variant="secondary" align="center" selectable>
+          {`Benchline ${system.appVersion} (${system.buildVersion})`}
+        </AppText>
       </ScrollContent>
     </Screen>
   );

@@ -1,0 +1,34 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { StyleSheet } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { useTheme } from "../../../assets/theme";
+import { EmptyState, ScrollContent, TextButton } from "../../../components";
+
+export function CrashScreen({ onRetry }) {
+  const { colors } = useTheme();
+  const queryClient = useQueryClient();
+
+  function retryWithEmptyCache() {
+    queryClient.clear();
+    onRetry();
+  }
+
+  return (
+    <SafeAreaView style={[styles.screen, { backgroundColor: colors.background }]}>
+      <ScrollContent>
+        <EmptyState
+          icon="construct"
+          title="Something went wrong"
+          message="Everything you saved is safe, including work that hasn't synced yet."
+          action={{ label: "Try again", icon: "refresh", onPress: onRetry }}
+        />
+        <TextButton label="Reload data from the server" onPress={retryWithEmptyCache} />
+      </ScrollContent>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

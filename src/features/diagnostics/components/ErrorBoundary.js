@@ -1,0 +1,46 @@
+import { Component, useEffect, useState } from "react";
+
+import { useServices } from "../../../services";
+import { postDiagnosticReport } from "../api/diagnosticsApi";
+import { createErrorReporter } from "../lib/errorReporter";
+import { CrashScreen } from "./CrashScreen";
+
+class RenderErrorBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  componentDidCatch(error) {
+    this.props.onError(error);
+  }
+
+  render() {
+    if (!this.state.hasError) return this.props.children;
+    return <CrashScreen onRetry={() => this.setState({ hasError: false })} />;
+  }
+}
+
+/** Reports render errors and uncaught errors. After a render error it offers a way to recover. */
+export function ErrorBoundary({ children }) {
+  const { storage, system } = useServices();
+  const [reporter] = useState(() =>
+    createErrorReporter({
+      storage,
+      appVersion: system.appVersion,
+      postReport: postDiagnosticReport,
+    }),
+  );
+
+  useEffect(() => {
+    reporter.sendStoredReport();
+    return system.subscribeToUncaughtErrors(reporter.reportError);
+  }, [reporter, system]);
+
+  return (
+    <RenderErrorBoundary onError={(error) => reporter.reportError(error, false)}>
+      {children}
+    </RenderErrorBoundary>
+  );
+}
