@@ -3,13 +3,7 @@ import secrets
 import pytest
 
 from apps.accounts.tests.factories import UserFactory
-
-PASSWORD = secrets.token_urlsafe()
-
-
-@pytest.fixture
-def user(company):
-    return UserFactory(company=company, email="maya@example.com", password=PASSWORD)
+from apps.accounts.tests.logins import PASSWORD
 
 
 @pytest.fixture
