@@ -15,7 +15,6 @@ from apps.core.isolation import set_current_company
 
 LOGINS = json.loads(Path(__file__).with_name("logins.json").read_text())
 HISTORY_DAY_COUNT = 92
-WEEKLY_TARGETS = {Role.BENCH_SALES: 25, Role.TECH_RECRUITER: 15}
 NAMES_BY_COMPANY_CODE = {
     "ALDER27": {
         Role.ADMIN: ["Dana Whitfield", "Marcus Bell"],
@@ -109,7 +108,7 @@ def create_demo_company(login: dict[str, Any]) -> DemoCompany:
             password=password_hash,
             role=role,
             office=hyderabad if name in NIGHT_SHIFT_NAMES else dallas,
-            weekly_submission_target=WEEKLY_TARGETS.get(role, 0),
+            weekly_submission_target=company.weekly_targets.get(role, 0),
             created_at=created_at,
         )
         for role, names in NAMES_BY_COMPANY_CODE[company.code].items()

@@ -23,3 +23,4 @@ class UserUpdateSerializer(AdminUserSerializer):
 class OpenWorkSerializer(ApiSerializer):
     candidate_count = serializers.IntegerField()
     interview_count = serializers.IntegerField()
+    requirement_count = serializers.IntegerField()
