@@ -35,6 +35,14 @@ def filter_requirements(user: User) -> QuerySet[Requirement]:
     )
 
 
+def count_open_work(user: User) -> dict[str, int]:
+    return {
+        "candidate_count": filter_candidates(user).count(),
+        "interview_count": filter_interviews(user).count(),
+        "requirement_count": filter_requirements(user).count(),
+    }
+
+
 def lock_rows(rows: QuerySet) -> list:
     # Lock in id order, so that two overlapping batches cannot deadlock.
     return list(rows.select_for_update(of=["self"], no_key=True).order_by("id"))
