@@ -6636,9 +6636,12 @@ components:
           type: integer
         interviewCount:
           type: integer
+        requirementCount:
+          type: integer
       required:
       - candidateCount
       - interviewCount
+      - requirementCount
     PaginatedAdminOfficeList:
       type: object
       required:
@@ -8140,9 +8143,10 @@ components:
       description: Exposes snake_case fields under camelCase names. `validated_data`
         stays snake_case.
       properties:
-        companyName:
+        name:
           type: string
           minLength: 1
+          description: The company's name.
           maxLength: 120
         timeZone:
           type: string
@@ -8169,10 +8173,10 @@ components:
           minLength: 1
           maxLength: 120
       required:
-      - companyName
       - confirmationCode
       - email
       - fullName
+      - name
       - password
       - signUpToken
       - timeZone
@@ -8181,9 +8185,10 @@ components:
       description: Exposes snake_case fields under camelCase names. `validated_data`
         stays snake_case.
       properties:
-        companyName:
+        name:
           type: string
           minLength: 1
+          description: The company's name.
           maxLength: 120
         timeZone:
           type: string
@@ -8202,9 +8207,9 @@ components:
           minLength: 1
           maxLength: 128
       required:
-      - companyName
       - email
       - fullName
+      - name
       - password
       - timeZone
     SignUpToken:

@@ -44,6 +44,7 @@ export const routes = {
       requirementCount: 0,
     },
   }),
+  "GET /admin/offices": () => ({ data: { results: [], next: null } }),
   "GET /admin/company": ({ user }) => ({ data: user.company }),
   "PATCH /admin/company": ({ body, user }) => ({ data: Object.assign(user.company, body) }),
   "POST /diagnostics": () => ({ status: 204 }),
