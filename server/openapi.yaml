@@ -5420,6 +5420,43 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Notification'
+        assignedRequirements:
+          type: array
+          items:
+            $ref: '#/components/schemas/Requirement'
+        currentInterviews:
+          type: array
+          items:
+            $ref: '#/components/schemas/Interview'
+        upcomingInterviews:
+          type: array
+          items:
+            $ref: '#/components/schemas/Interview'
+        interviewsNeedingOutcome:
+          type: array
+          items:
+            $ref: '#/components/schemas/Interview'
+          description: For a Support Specialist.
+        attendanceToday:
+          $ref: '#/components/schemas/AttendanceToday'
+        checkedInCount:
+          type: integer
+        lateCount:
+          type: integer
+        onLeaveCount:
+          type: integer
+        notCheckedIn:
+          type: array
+          items:
+            $ref: '#/components/schemas/NotCheckedInUser'
+        pendingLeaveCount:
+          type: integer
+        oldestPendingLeaveAt:
+          type: string
+          format: date-time
+          nullable: true
+        pendingCorrectionCount:
+          type: integer
         companyDate:
           type: string
           format: date
@@ -5455,9 +5492,12 @@ components:
           type: integer
           maximum: 100
       required:
+      - attendanceToday
       - companyDate
+      - currentInterviews
       - unreadNotificationCount
       - unreadNotifications
+      - upcomingInterviews
     Hotlist:
       type: object
       description: Base for a SyncedModel. Meta.fields must list id, updated_at and
@@ -6503,6 +6543,39 @@ components:
         targetId:
           type: string
           format: uuid
+    NotCheckedInUser:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        id:
+          type: string
+          format: uuid
+        fullName:
+          type: string
+        role:
+          enum:
+          - bench_sales
+          - tech_recruiter
+          - support
+          - admin
+          type: string
+          x-spec-enum-id: a66040a8dced984f
+        officeName:
+          type: string
+          nullable: true
+        isDue:
+          type: boolean
+        dueAt:
+          type: string
+          format: date-time
+      required:
+      - dueAt
+      - fullName
+      - id
+      - isDue
+      - officeName
+      - role
     Notification:
       type: object
       description: The ModelSerializer counterpart of ApiSerializer.

@@ -1,4 +1,5 @@
 import { QueryScrollContent, Screen } from "../../components";
+import { AttendanceHomeCard, TeamAttendanceHomeSection } from "../../features/attendance";
 import {
   HomeSkeleton,
   NeedsAttentionSection,
@@ -8,26 +9,37 @@ import {
   useHomeHeader,
   WeekCard,
 } from "../../features/home";
+import { InterviewsHomeSection } from "../../features/interviews";
 import { NotificationBell, UnreadHomeSection } from "../../features/notifications";
+import { RequirementsHomeSection } from "../../features/requirements";
 import { useCurrentUser } from "../../features/session";
 
 function AdminSections({ home }) {
   return (
     <>
       <TeamTodayCard home={home} />
+      <AttendanceHomeCard home={home} />
+      <TeamAttendanceHomeSection home={home} />
       <NeedsAttentionSection home={home} />
+      <InterviewsHomeSection home={home} />
       <UnreadHomeSection home={home} />
     </>
   );
 }
 
 function StaffSections({ home }) {
+  const { role } = home.weeklyRanking;
+  const isTechnical = role === "tech_recruiter";
   return (
     <>
+      <AttendanceHomeCard home={home} />
       <WeekCard home={home} />
-      <Shortcuts role={home.weeklyRanking.role} />
+      <Shortcuts role={role} />
+      {isTechnical && <RequirementsHomeSection home={home} />}
+      <InterviewsHomeSection home={home} />
       <UnreadHomeSection home={home} />
       <NeedsAttentionSection home={home} />
+      {!isTechnical && <RequirementsHomeSection home={home} />}
     </>
   );
 }

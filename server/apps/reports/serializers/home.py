@@ -1,12 +1,15 @@
 from rest_framework import serializers
 
 from apps.accounts.home import AccountsHomeSerializer
+from apps.attendance.home import AttendanceHomeSerializer
 from apps.core.serializers import ApiSerializer
+from apps.interviews.home import InterviewsHomeSerializer
 from apps.notifications.home import NotificationsHomeSerializer
 from apps.reports.serializers.insights import TrendSerializer
 from apps.reports.serializers.periods import ActivityCountsSerializer
 from apps.reports.serializers.rankings import RankingRowSerializer
 from apps.reports.services.attention import MAX_ATTENTION_COUNT
+from apps.requirements.home import RequirementsHomeSerializer
 
 
 class ActivityHomeSerializer(ApiSerializer):
@@ -34,6 +37,9 @@ class AttentionHomeSerializer(ApiSerializer):
 class HomeSerializer(
     AccountsHomeSerializer,
     NotificationsHomeSerializer,
+    RequirementsHomeSerializer,
+    InterviewsHomeSerializer,
+    AttendanceHomeSerializer,
     ActivityHomeSerializer,
     AttentionHomeSerializer,
 ):

@@ -14,9 +14,10 @@ MAX_GROUP_COUNT = 20
 GROUP_FIELDS = {"vendor": "vendor_name", "client": "client"}
 
 
-def build_stage_counts() -> dict[str, Count]:
+def build_stage_counts(period: Period) -> dict[str, Count]:
+    later_interviews = INTERVIEWS.rows.filter(starts_at__gte=period.starts_at)
     is_interviewed = Q(status__in=[SubmissionStatus.INTERVIEW, SubmissionStatus.PLACED]) | Q(
-        id__in=INTERVIEWS.rows.values("submission_id")
+        id__in=later_interviews.values("submission_id")
     )
     return {
         "submitted_count": Count("*"),
@@ -26,7 +27,7 @@ def build_stage_counts() -> dict[str, Count]:
 
 
 def count_funnel(period: Period, user: User | None = None) -> dict[str, int]:
-    return SUBMISSIONS.filter_rows(period, user).aggregate(**build_stage_counts())
+    return SUBMISSIONS.filter_rows(period, user).aggregate(**build_stage_counts(period))
 
 
 def count_funnel_by_group(period: Period, group: str) -> list[dict[str, Any]]:
@@ -36,7 +37,7 @@ def count_funnel_by_group(period: Period, group: str) -> list[dict[str, Any]]:
     groups = (
         SUBMISSIONS.filter_rows(period)
         .values(key=Lower(field_name))
-        .annotate(name=Min(Collate(field_name, "C")), **build_stage_counts())
+        .annotate(name=Min(Collate(field_name, "C")), **build_stage_counts(period))
         .order_by("-submitted_count", "key")
     )
     return list(groups[:MAX_GROUP_COUNT])

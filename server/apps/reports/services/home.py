@@ -2,12 +2,15 @@ from typing import Any
 
 from apps.accounts.home import get_accounts_home
 from apps.accounts.models import User
+from apps.attendance.home import get_attendance_home
 from apps.companies.periods import get_company_date, get_period_bounds
+from apps.interviews.home import get_interviews_home
 from apps.notifications.home import get_notifications_home
 from apps.reports.counting import count_activity
 from apps.reports.services.attention import get_attention_home
 from apps.reports.services.rankings import rank_users
 from apps.reports.services.trend import count_trend
+from apps.requirements.home import get_requirements_home
 
 
 def get_activity_home(user: User) -> dict[str, Any]:
@@ -31,6 +34,9 @@ def get_activity_home(user: User) -> dict[str, Any]:
 SECTION_LOADERS = [
     get_accounts_home,
     get_notifications_home,
+    get_requirements_home,
+    get_interviews_home,
+    get_attendance_home,
     get_activity_home,
     get_attention_home,
 ]

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { DetailRow, Row, RowGroup, SectionHeader, StatTile } from "../../../components";
+import { DetailRow, RowGroup, SectionHeader } from "../../../components";
 import { formatCount } from "../../../helpers/format";
+import { AttendanceTotalsTiles } from "../../attendance";
 
 export function AttendanceSummary({ userId, totals }) {
   const navigation = useNavigation();
@@ -9,16 +10,7 @@ export function AttendanceSummary({ userId, totals }) {
   return (
     <>
       <SectionHeader title="Attendance" action={{ label: "Calendar", onPress: openCalendar }} />
-      <Row gap="sm">
-        <StatTile
-          icon="checkmark-circle"
-          tone="success"
-          value={totals.onTimeCount}
-          label="On time"
-        />
-        <StatTile icon="alarm" tone="warning" value={totals.lateCount} label="Late" />
-        <StatTile icon="sunny" tone="violet" value={totals.leaveDayCount} label="On leave" />
-      </Row>
+      <AttendanceTotalsTiles totals={totals} />
       <RowGroup>
         <DetailRow
           label="Worked"
