@@ -1,0 +1,5 @@
+export { FeedbackCard, FeedbackPreviewCard } from "./components/FeedbackCard";
+export { FeedbackFormFields } from "./components/FeedbackFormFields";
+export { TargetRow } from "./components/TargetRow";
+export { useFeedback, useFeedbackList } from "./hooks/useFeedbackQueries";
+export { useSendFeedback } from "./hooks/useSendFeedback";

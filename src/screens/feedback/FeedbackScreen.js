@@ -1,0 +1,99 @@
+import {
+  AddButton,
+  Chip,
+  ChipRow,
+  EmptyState,
+  FilterChip,
+  NoMatchState,
+  PagedList,
+  Screen,
+  useFilters,
+} from "../../components";
+import { useColleagueOptions } from "../../features/colleagues";
+import { FeedbackPreviewCard, useFeedbackList } from "../../features/feedback";
+import { useCurrentUser } from "../../features/session";
+
+function FeedbackFilters({ filters, onChange }) {
+  const user = useCurrentUser();
+  const recipientOptions = useColleagueOptions(undefined, filters.toId);
+  const isSent = filters.fromId === user.id;
+  const isReceived = filters.toId === user.id;
+  return (
+    <ChipRow>
+      <Chip
+        role="checkbox"
+        label="Sent by me"
+        aria-checked={isSent}
+        isSelected={isSent}
+        onPress={() => onChange({ fromId: isSent ? null : user.id, toId: null })}
+      />
+      <Chip
+        role="checkbox"
+        label="Received"
+        aria-checked={isReceived}
+        isSelected={isReceived}
+        onPress={() => onChange({ fromId: null, toId: isReceived ? null : user.id })}
+      />
+      {!isReceived && (
+        <FilterChip
+          label="Sent to"
+          options={recipientOptions}
+          value={filters.toId}
+          onChange={(toId) => onChange({ toId })}
+        />
+      )}
+    </ChipRow>
+  );
+}
+
+function NoFeedbackState({ onAdd }) {
+  return (
+    <EmptyState
+      icon="chatbubble-ellipses"
+      title={onAdd ? "No feedback yet – send your first" : "No feedback yet"}
+      message={
+        onAdd
+          ? "Recognise good work, or coach someone on a submission or interview."
+          : "Notes from your admins show up here."
+      }
+      action={onAdd && { label: "Write feedback", icon: "add", onPress: onAdd }}
+    />
+  );
+}
+
+export function FeedbackScreen({ navigation, route }) {
+  const isAdmin = useCurrentUser().role === "admin";
+  const { filters, hasFilters, updateFilters, clearFilters } = useFilters(route.params);
+  const query = useFeedbackList(filters);
+  const openForm = isAdmin ? () => navigation.navigate("FeedbackForm") : undefined;
+  const hasNoFeedback = query.isSuccess && query.rows.length === 0 && !hasFilters;
+
+  return (
+    <Screen
+      title="Feedback"
+      subtitle={isAdmin ? "Everything your admins sent" : "From your admins"}
+      action={openForm && <AddButton label="New feedback" onPress={openForm} />}
+    >
+      <PagedList
+        query={query}
+        header={
+          isAdmin &&
+          !hasNoFeedback && <FeedbackFilters filters={filters} onChange={updateFilters} />
+        }
+        renderRow={(feedback) => (
+          <FeedbackPreviewCard
+            feedback={feedback}
+            onPress={() => navigation.navigate("FeedbackDetail", { feedbackId: feedback.id })}
+          />
+        )}
+        emptyState={
+          hasFilters ? (
+            <NoMatchState onClear={clearFilters} />
+          ) : (
+            <NoFeedbackState onAdd={openForm} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
