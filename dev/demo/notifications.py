@@ -6,8 +6,12 @@ from typing import Any
 from django.db.models import F
 
 from apps.accounts.models import Role, User
+from apps.attendance.models import Correction
+from apps.attendance.services.corrections import CORRECTION_WORKFLOW
 from apps.candidates.services.assignments import notify_new_owner
 from apps.interviews.services.notifications import notify_about_interview
+from apps.leave.models import LeaveRequest, RequestStatus
+from apps.leave.services import LEAVE_WORKFLOW
 from apps.notifications.feedback import send_feedback
 from apps.notifications.models import Notification
 from demo.teams import DemoCompany
@@ -79,8 +83,15 @@ def add_reminder(demo: DemoCompany, user: User) -> None:
         backdate_new_notifications(demo, interview.starts_at - timedelta(minutes=30))
 
 
+def announce_pending_requests(demo: DemoCompany) -> None:
+    for model, workflow in ((LeaveRequest, LEAVE_WORKFLOW), (Correction, CORRECTION_WORKFLOW)):
+        for request in model.objects.filter(status=RequestStatus.PENDING):
+            workflow.announce_request(request)
+            backdate_new_notifications(demo, min(request.created_at, demo.now))
+
+
 def load_rows(demo: DemoCompany) -> None:
-    backdate_new_notifications(demo, demo.now)
+    announce_pending_requests(demo)
     for role in (Role.BENCH_SALES, Role.TECH_RECRUITER, Role.SUPPORT):
         for index, user in enumerate(demo.list_users(role)[:3]):
             age = timedelta(days=index, minutes=demo.random.randint(10, 55))

@@ -87,6 +87,6 @@ def send_push(notification: Notification, push_token: PushToken) -> None:
 
     if failures := response.json().get("logs"):
         reason = failures[-1]["error"]
-        if any(text in reason for text in DEAD_TOKEN_ERRORS):
+        if any(text.lower() in reason.lower() for text in DEAD_TOKEN_ERRORS):
             raise DeadTokenError(reason)
         raise PushDeliveryError(f"The relay reported a failed push: {reason}")

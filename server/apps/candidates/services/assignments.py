@@ -10,7 +10,7 @@ from apps.core.errors import RowNotFoundError
 from apps.notifications.models import NotificationKind
 from apps.notifications.services import notify_users
 
-UPDATE_BATCH_SIZE = 500
+HISTORY_BATCH_SIZE = 500
 # Access to each of these follows the candidate's owner.
 AFFECTED_TOPICS = [
     "candidates",
@@ -45,12 +45,12 @@ def assign_candidates(actor: User, candidates: list[Candidate], owner: User) -> 
         candidate.owner = owner
         candidate.assigned_by = actor
         candidate.assigned_at = assigned_at
+    Candidate.objects.filter(id__in=[candidate.id for candidate in moved_candidates]).update(
+        owner=owner, assigned_by=actor, assigned_at=assigned_at
+    )
+    # With no fields this writes only history. Its own UPDATE builds a slow CASE for each column.
     bulk_update_with_history(
-        moved_candidates,
-        Candidate,
-        ["owner", "assigned_by", "assigned_at"],
-        batch_size=UPDATE_BATCH_SIZE,
-        default_user=actor,
+        moved_candidates, Candidate, fields=[], batch_size=HISTORY_BATCH_SIZE, default_user=actor
     )
     if owner != actor:
         notify_new_owner(actor, moved_candidates, owner)
