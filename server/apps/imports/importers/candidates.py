@@ -4,13 +4,13 @@ from typing import Any
 from uuid import UUID
 
 from django.utils import timezone
-from simple_history.utils import bulk_create_with_history
 
 from apps.accounts.models import User
 from apps.candidates.models import Candidate, Visa
 from apps.candidates.serializers import CandidateSerializer
 from apps.candidates.services.editing import build_candidate
 from apps.imports.importers.base import Importer, ImportField, Record, split_into_batches
+from apps.imports.importers.inserts import insert_with_history
 from apps.imports.importers.names import NAME_PART_FIELDS, build_user_field, combine_name_cells
 from apps.imports.vocabulary.enums import CANDIDATE_STATUSES, RATE_TERMS
 from apps.imports.vocabulary.numbers import parse_experience, parse_rate_with_terms
@@ -215,7 +215,7 @@ class CandidateImporter(Importer):
     def create_records(self, records: list[Record]) -> Iterator[list[UUID]]:
         for batch in split_into_batches(records):
             candidates = [build_candidate(self.user, record) for record in batch]
-            bulk_create_with_history(candidates, Candidate, default_user=self.user)
+            insert_with_history(Candidate, candidates, self.user)
             yield [candidate.id for candidate in candidates]
 
     def remove_records(self, record_ids: list[UUID]) -> None:

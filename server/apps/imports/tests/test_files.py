@@ -6,6 +6,7 @@ import pytest
 
 from apps.imports.models import ImportJob, ImportSheet
 from apps.imports.tests.helpers import (
+    FIXTURE_DIRECTORY,
     build_candidate_csv,
     build_candidate_rows,
     build_csv,
@@ -53,6 +54,14 @@ def test_formula_gives_its_stored_value_and_formatted_empty_rows_are_skipped(rec
 
     assert get_counts(job) == (2, 0, 0)
     assert list_values(recruiter_client, "rate") == [65, None]
+
+
+def test_xls_workbook_is_read(recruiter_client):
+    import_file(recruiter_client, (FIXTURE_DIRECTORY / "bench.xls").read_bytes(), name="Bench.XLS")
+
+    assert list_values(recruiter_client, "fullName", "rate", "availableFrom") == [
+        ("Renée Ibáñez", 70.5, "2027-05-01")
+    ]
 
 
 def test_one_date_settles_the_order_of_the_others(recruiter_client):

@@ -87,7 +87,7 @@ def parse_email(text: str) -> str:
 
 def build_phone_key(phone: str) -> str:
     """Return the digits without a country code, or "" when `phone` has too few to identify."""
-    digits = re.sub(r"\D", "", phone)
+    digits = "".join(filter(str.isdigit, phone))
     if len(digits) < MIN_PHONE_DIGIT_COUNT:
         return ""
     return digits[-NATIONAL_PHONE_DIGIT_COUNT:]
