@@ -1,3 +1,4 @@
+from collections import defaultdict
 from collections.abc import Hashable, Iterable, Iterator
 from datetime import date
 from typing import Any
@@ -8,6 +9,7 @@ from django.utils import timezone
 from apps.accounts.models import User
 from apps.candidates.models import Candidate, Visa
 from apps.candidates.serializers import CandidateSerializer
+from apps.candidates.services.assignments import notify_new_owner
 from apps.candidates.services.editing import build_candidate
 from apps.imports.importers.base import Importer, ImportField, Record, split_into_batches
 from apps.imports.importers.inserts import insert_with_history
@@ -18,10 +20,11 @@ from apps.imports.vocabulary.profiles import (
     build_phone_key,
     parse_availability,
     parse_email,
+    parse_phone,
     parse_relocation,
     parse_skills,
 )
-from apps.imports.vocabulary.text import clean_text, fold_text
+from apps.imports.vocabulary.text import fold_text
 from apps.imports.vocabulary.visas import VISAS, parse_visa
 
 PROFILE_FIELDS = [
@@ -105,7 +108,7 @@ PROFILE_FIELDS = [
         "phone",
         "Phone",
         "Phone, Phone number, Mobile, Mobile number, Cell, Cell phone, Contact number, Contact no",
-        clean_text,
+        parse_phone,
     ),
     ImportField("notes", "Notes", "Notes, Note, Comments, Comment, Remarks", is_multiline=True),
 ]
@@ -131,7 +134,7 @@ class CandidateImporter(Importer):
         "resume_file",
         "deleted_at",
     ]
-    topics = ["candidates"]
+    topics = ["candidates", "assignments"]
 
     def build_fields(self) -> list[ImportField]:
         return [*PROFILE_FIELDS, *self.build_date_fields(), *self.build_colleague_fields()]
@@ -213,10 +216,23 @@ class CandidateImporter(Importer):
         return candidates.values("email", "phone", "full_name", "visa", "location").iterator()
 
     def create_records(self, records: list[Record]) -> Iterator[list[UUID]]:
-        for batch in split_into_batches(records):
-            candidates = [build_candidate(self.user, record) for record in batch]
-            insert_with_history(Candidate, candidates, self.user)
-            yield [candidate.id for candidate in candidates]
+        candidates = [build_candidate(self.user, record) for record in records]
+        self.record_assignments(candidates)
+        for batch in split_into_batches(candidates):
+            insert_with_history(Candidate, batch, self.user)
+            yield [candidate.id for candidate in batch]
+
+    def record_assignments(self, candidates: list[Candidate]) -> None:
+        """Mark the unsaved `candidates` of other owners as assigned, and notify each owner once."""
+        assigned_at = timezone.now()
+        candidates_by_owner = defaultdict(list)
+        for candidate in candidates:
+            if candidate.owner_id != self.user.id:
+                candidate.assigned_by = self.user
+                candidate.assigned_at = assigned_at
+                candidates_by_owner[candidate.owner].append(candidate)
+        for owner, assigned_candidates in candidates_by_owner.items():
+            notify_new_owner(self.user, assigned_candidates, owner)
 
     def remove_records(self, record_ids: list[UUID]) -> None:
         Candidate.objects.filter(id__in=record_ids).update(deleted_at=timezone.now())

@@ -2,8 +2,11 @@
 
 import re
 
+from xlsxwriter.utility import xl_col_to_name
+
+from apps.core.models import MAX_TEXT_LENGTH
 from apps.imports.importers.base import ImportField
-from apps.imports.vocabulary.text import build_key, split_words
+from apps.imports.vocabulary.text import build_key, clean_text, split_words
 
 # Words that do not change what a heading means. "Months" and "yearly" do, so they are absent.
 FILLER_WORDS = {
@@ -14,6 +17,10 @@ SENSITIVE_HEADING = re.compile(
     r"pass ?(word|wd|code|port)|social ?security|birth|ssn(?![a-z])"
     r"|\b(ssn\w*|s s n|ss|dob|d o b|born|bday|pwd?|pass|pp (no|number|num)|credentials?)\b"
 )
+
+
+def format_heading(headings: list[str], index: int) -> str:
+    return clean_text(headings[index])[:MAX_TEXT_LENGTH] or f"Column {xl_col_to_name(index)}"
 
 
 def is_sensitive_heading(heading: str) -> bool:

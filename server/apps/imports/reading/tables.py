@@ -6,7 +6,7 @@ from typing import Any
 from apps.imports import limits
 from apps.imports.errors import LimitExceededError
 from apps.imports.reading.files import HEADING_SEARCH_ROW_COUNT, HeadingCounter, Rows
-from apps.imports.reading.headings import is_sensitive_heading
+from apps.imports.reading.headings import format_heading, is_sensitive_heading
 
 SSN_PATTERN = re.compile(r"\d{3}-\d{2}-\d{4}")
 MIN_KNOWN_HEADING_COUNT = 2
@@ -45,6 +45,20 @@ def find_heading_index(rows: list[NumberedRow], count_headings: HeadingCounter) 
     return next(index for index, count in enumerate(cell_counts) if count > max(cell_counts) / 2)
 
 
+def find_sensitive_indexes(
+    rows: list[NumberedRow], heading_index: int, count_headings: HeadingCounter
+) -> list[int]:
+    """Return the columns to drop. An unknown heading may continue in the row above or below."""
+    headings = rows[heading_index][1]
+    adjacent_rows = [cells for _, cells in rows[max(heading_index - 1, 0) : heading_index + 2]]
+    return [
+        index
+        for index, heading in enumerate(headings)
+        if not count_headings([heading])
+        and any(is_sensitive_heading(cells[index]) for cells in adjacent_rows if index < len(cells))
+    ]
+
+
 def extract_table(rows: Rows, count_headings: HeadingCounter) -> dict[str, Any] | None:
     """Return the fields of an ImportSheet, or None when there is no row under the headings."""
     filled_rows = list_filled_rows(rows)
@@ -52,7 +66,7 @@ def extract_table(rows: Rows, count_headings: HeadingCounter) -> dict[str, Any] 
         return None
     heading_index = find_heading_index(filled_rows, count_headings)
     heading_row_number, headings = filled_rows[heading_index]
-    sensitive_indexes = [index for index, text in enumerate(headings) if is_sensitive_heading(text)]
+    sensitive_indexes = find_sensitive_indexes(filled_rows, heading_index, count_headings)
 
     def omit_sensitive_cells(cells: list[str]) -> list[str]:
         padded_cells = cells + [""] * (len(headings) - len(cells))
@@ -73,7 +87,7 @@ def extract_table(rows: Rows, count_headings: HeadingCounter) -> dict[str, Any] 
     return {
         "heading_row_number": heading_row_number,
         "headings": omit_sensitive_cells(headings),
-        "sensitive_headings": [headings[index] for index in sensitive_indexes],
+        "sensitive_headings": [format_heading(headings, index) for index in sensitive_indexes],
         "row_count": len(data_rows),
         "rows": data_rows,
     }

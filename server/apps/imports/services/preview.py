@@ -3,12 +3,11 @@
 from itertools import islice
 from typing import Any
 
-from xlsxwriter.utility import xl_col_to_name
-
 from apps.core.models import MAX_TEXT_LENGTH
 from apps.imports.importers.base import Importer
 from apps.imports.limits import MAX_ANSWER_LENGTH
 from apps.imports.models import ImportJob
+from apps.imports.reading.headings import format_heading
 from apps.imports.services.review import Review, ReviewedRow
 from apps.imports.services.row_parser import RowError
 from apps.imports.vocabulary.text import clean_text, fold_text
@@ -43,15 +42,10 @@ def build_preview(job: ImportJob, importer: Importer, review: Review) -> dict[st
     }
 
 
-def get_heading(review: Review, index: int) -> str:
-    heading = clean_text(review.sheet.headings[index])[:MAX_TEXT_LENGTH]
-    return heading or f"Column {xl_col_to_name(index)}"
-
-
 def describe_column(review: Review, index: int) -> dict[str, Any]:
     example = next((cells[index] for _, cells in review.sheet.rows if cells[index]), "")
     return {
-        "heading": get_heading(review, index),
+        "heading": format_heading(review.sheet.headings, index),
         "example": clean_text(example)[:MAX_TEXT_LENGTH],
         "field": review.mapping[index],
     }
@@ -87,7 +81,7 @@ def describe_issue(review: Review, error: RowError, row_numbers: list[int]) -> d
     field = error.field
     column, hint = None, error.hint
     if field and field.name in review.mapping:
-        column = get_heading(review, review.mapping.index(field.name))
+        column = format_heading(review.sheet.headings, review.mapping.index(field.name))
     elif field and not error.value:
         hint = "No column is matched to it"
     return {

@@ -134,6 +134,19 @@ def test_admin_assigns_owners_by_name_or_email(admin_client, admin, recruiter, t
     assert list_values(admin_client, "ownerId") == expected_ids
 
 
+def test_owner_is_notified_once_of_all_their_candidates(admin_client, recruiter_client):
+    import_file(admin_client, build_candidate_csv({"Owner": "Maya Iyer"}, {"Owner": "Maya Iyer"}))
+
+    [notification] = recruiter_client.get("/notifications").json()["results"]
+    assert notification["body"] == "Dana Whitfield assigned 2 candidates to you"
+
+
+def test_phone_in_scientific_notation_is_refused(recruiter_client):
+    job = review_file(recruiter_client, build_candidate_csv({"Phone": "9.19877E+11"}))
+
+    assert list_messages(job) == ["Phone “9.19877E+11” has lost digits"]
+
+
 def test_recruiter_owns_every_row_despite_an_owner_column(recruiter_client, recruiter, admin):
     import_file(recruiter_client, build_candidate_csv({"Owner": admin.full_name}))
 

@@ -136,6 +136,14 @@ def test_sensitive_columns_are_not_kept(recruiter_client, company, media_directo
     assert list(media_directory.rglob("*.csv")) == []
 
 
+def test_sensitive_column_is_found_under_a_group_heading(recruiter_client):
+    rows = [["Profile", *[""] * 4, "Passport"], *build_candidate_rows({"Number": "X0000000"})]
+
+    job = review_file(recruiter_client, build_csv(rows))
+
+    assert job["preview"]["sensitiveHeadings"] == ["Number"]
+
+
 def test_row_with_an_unquoted_separator_is_refused(recruiter_client):
     content = build_candidate_csv({}).replace(b'"', b"")
 

@@ -13,7 +13,7 @@ THOUSANDS_PATTERN = re.compile(r"\d[.,' ]\d{3}(?!\d)")
 RANGE_PATTERN = re.compile(r"\d\D{0,8}(?:[-–—~/]|\bto\b|\bor\b)[ $]*\d")
 
 RATE_HINT = "Enter one hourly rate from $0 to $500"
-TERMS_PATTERN = re.compile(r"c2c|corp[ -]?(?:to|2)[ -]?corp|w-?2\b|\b1099\b")
+TERMS_PATTERN = re.compile(r"c2c|corp[ -]?(?:to|2)[ -]?corp|w-?2\b|(?<=[ (/])1099\b")
 NOT_HOURLY_PATTERN = re.compile(
     r"\d ?k\b|(?<![a-z])(?:yr|year|annu|lpa|pa\b|salary|month|mo\b|week|wk|day|daily)"
 )
@@ -45,7 +45,7 @@ def parse_number(text: str, hint: str) -> Decimal:
 
 def parse_rate(text: str) -> Decimal | None:
     """Return the hourly amount, or None for a text such as "Negotiable"."""
-    text = TERMS_PATTERN.sub(" ", fold_text(text)) if not text.isdigit() else fold_text(text)
+    text = TERMS_PATTERN.sub(" ", fold_text(text))
     if NOT_HOURLY_PATTERN.search(text):
         raise CellValueError("is not hourly", RATE_HINT)
     if RANGE_PATTERN.search(text):

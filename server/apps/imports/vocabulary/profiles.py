@@ -85,6 +85,13 @@ def parse_email(text: str) -> str:
     return (match[1] if match else text).removeprefix("mailto:")
 
 
+def parse_phone(text: str) -> str:
+    # A spreadsheet saves a long number to CSV as, for example, 9.19877E+11.
+    if re.fullmatch(r"\d[.,]\d+E\+\d+", text, re.IGNORECASE):
+        raise CellValueError("has lost digits", "Enter the number, or import the XLSX file instead")
+    return clean_text(text)
+
+
 def build_phone_key(phone: str) -> str:
     """Return the digits without a country code, or "" when `phone` has too few to identify."""
     digits = "".join(filter(str.isdigit, phone))

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { FieldFrame, OptionPicker, PickerBox } from "../../../components";
+import { FieldFrame, Notice, OptionPicker, PickerBox } from "../../../components";
 import { formatCount } from "../../../helpers/format";
 
 export function SheetSelector({ job, isBusy, onChange }) {
@@ -15,6 +15,16 @@ export function SheetSelector({ job, isBusy, onChange }) {
         disabled={isBusy}
         onPress={() => setIsPickerVisible(true)}
       />
+      {sheets
+        .filter((sheet) => sheet.refusalMessage)
+        .map((sheet) => (
+          <Notice
+            key={sheet.index}
+            tone="warning"
+            title={`Can't import “${sheet.name}”`}
+            message={sheet.refusalMessage}
+          />
+        ))}
       {isPickerVisible && (
         <OptionPicker
           title="Sheet"
