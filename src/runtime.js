@@ -1,12 +1,14 @@
 import { createQueryClient } from "./api/queryClient";
 import { configureTransport } from "./api/transport";
 import { candidateResource } from "./features/candidates";
+import { interviewResource } from "./features/interviews";
 import { createTokenStorage } from "./features/session";
+import { submissionResource } from "./features/submissions";
 import { createOfflineData } from "./features/sync";
 import { createEncryptedStorage } from "./helpers/encryptedStorage";
 import { createStore } from "./redux/store";
 
-const OFFLINE_RESOURCES = [candidateResource];
+const OFFLINE_RESOURCES = [candidateResource, submissionResource, interviewResource];
 
 /** Creates the state that lives outside React for one launch of the app. */
 export function createRuntime(services) {

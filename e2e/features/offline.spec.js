@@ -10,7 +10,7 @@ test("a cold start offline searches candidates beyond the first page", async ({ 
 
   await restartOffline(app);
   await app.pressControl("Candidates", "tab");
-  await app.fillField("Name, skill or location", "wei");
+  await app.fillField("Search", "wei");
   await app.pressControl(/Wei Chen/);
 
   await expect(app.getControl("Edit candidate")).toBeVisible();

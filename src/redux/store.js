@@ -8,6 +8,11 @@ export function createStore(dependencies) {
   return configureStore({
     reducer: { session: sessionReducer, writeQueue: writeQueueReducer },
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: dependencies } }),
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Both development checks would traverse the whole write queue on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
   });
 }

@@ -24,6 +24,7 @@ export function endSession({ message, keepsQueue }) {
       storage.removeItem(USER_ITEM_NAME),
       offlineData.eraseData({ keepsQueue }),
       deleteCachedFiles(),
+      services.pushGateway.unregister(),
     ]);
   };
 }

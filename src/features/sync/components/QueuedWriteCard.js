@@ -12,12 +12,12 @@ import {
   Notice,
   Row,
 } from "../../../components";
-import { joinParts } from "../../../helpers/format";
 import { formatDateTime } from "../../../helpers/time";
 import { useWriteActions } from "../hooks/useWriteActions";
 import {
   describeFieldErrors,
   describeOperation,
+  describeTypedValues,
   getFixRoute,
   getRecordKind,
 } from "../lib/writeLabels";
@@ -52,6 +52,7 @@ export function QueuedWriteCard({ write, waitReason }) {
   const { applyAgain, confirmDiscard } = useWriteActions(write);
   const { icon, tone } = getRecordKind(write);
   const { refusal } = write;
+  const typedValues = refusal && describeTypedValues(write);
   const isReadable = refusal?.code !== "unreadable";
   return (
     <Card>
@@ -62,9 +63,12 @@ export function QueuedWriteCard({ write, waitReason }) {
             {write.title}
           </AppText>
           {isReadable && (
-            <AppText variant="secondary" numberOfLines={3}>
-              {joinParts(describeOperation(write), formatDateTime(write.updatedAt))}
-            </AppText>
+            <>
+              <AppText variant="secondary" numberOfLines={2}>
+                {describeOperation(write)}
+              </AppText>
+              <AppText variant="secondary">{formatDateTime(write.updatedAt)}</AppText>
+            </>
           )}
         </Column>
         <IconButton
@@ -75,6 +79,11 @@ export function QueuedWriteCard({ write, waitReason }) {
           onPress={confirmDiscard}
         />
       </Row>
+      {Boolean(typedValues) && (
+        <AppText selectable variant="secondary" color="text">
+          {typedValues}
+        </AppText>
+      )}
       {refusal ? (
         <Notice tone="danger" title={refusal.message} message={describeFieldErrors(refusal)} />
       ) : (

@@ -9,7 +9,10 @@ import { discardWrite, retryWrite } from "../lib/writeActions";
 function describeDiscard(write, dependentCount) {
   const dependents = formatCount(dependentCount, "change that needs", "changes that need");
   const suffix = dependentCount > 0 ? `, with ${dependents} it` : "";
-  return `Your change to “${write.title}” will be removed from this phone${suffix}.`;
+  const message = `Your change to “${write.title}” will be removed from this phone${suffix}.`;
+  return write.refusal
+    ? message
+    : `${message} If it has already reached the server, it stays there.`;
 }
 
 export function useWriteActions(write) {

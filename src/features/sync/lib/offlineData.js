@@ -33,7 +33,7 @@ export function createOfflineData({ queryClient, storage, createId, resources })
 
   function handleAccept(write, record) {
     const resource = resources.find(({ name }) => name === write.resourceName);
-    if (resource) cacheAcceptedRecord(queryClient, resource, record, user);
+    cacheAcceptedRecord(queryClient, resource, record, user);
     return cache.waitForFlush();
   }
 

@@ -1,7 +1,7 @@
 // The record cache of a resource consists of these queries:
 //   [name, "list", filters]   the lists on screen
 //   [name, "detail", id]      single records
-//   ["prefetch", name, {}]    the unfiltered list beyond its first page; events do not refetch it
+//   ["prefetch", name, {}]    the unfiltered list, fetched ahead; events do not refetch it
 
 export const getListKey = (resourceName) => [resourceName, "list"];
 export const getDetailKey = (resourceName, id) => [resourceName, "detail", id];

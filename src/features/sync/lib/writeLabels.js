@@ -14,13 +14,31 @@ const UNKNOWN_KIND = { noun: "record", icon: "document-text", tone: "neutral" };
 
 // The names that do not read well when they are split into words.
 const FIELD_LABELS = {
+  durationMinutes: "Duration",
   experienceYears: "Experience",
+  followedUpAt: "Follow-up",
   meetingUrl: "Meeting link",
   ownerId: "Recruiter",
   startsAt: "Time",
   submittedAt: "Date",
   supportUserId: "Support person",
 };
+
+// The fields whose stored value is what the user typed, not an id, enum value or date.
+const TYPED_FIELD_NAMES = [
+  "fullName",
+  "jobTitle",
+  "location",
+  "email",
+  "phone",
+  "vendorName",
+  "vendorContact",
+  "client",
+  "jobLocation",
+  "rate",
+  "note",
+  "notes",
+];
 
 export function getRecordKind(write) {
   return RECORD_KINDS[write.resourceName] ?? UNKNOWN_KIND;
@@ -36,6 +54,13 @@ function formatFieldName(name) {
 export function describeOperation(write) {
   if (write.operation === "create") return `New ${getRecordKind(write).noun}`;
   return `Edited ${Object.keys(write.fields).map(formatFieldName).join(", ").toLowerCase()}`;
+}
+
+/** Returns one line for each typed value, so that the user can copy it from a refused write. */
+export function describeTypedValues({ fields }) {
+  return TYPED_FIELD_NAMES.filter((name) => (fields[name] ?? "") !== "")
+    .map((name) => `${formatFieldName(name)}: ${fields[name]}`)
+    .join("\n");
 }
 
 /** Returns one line for each invalid field, or undefined when `refusal` names none. */
