@@ -53,3 +53,22 @@ aside code {
 aside button {
   margin: 8px 8px 0 0;
 }
+
+/* Draws react-native-web's switch (a track and a thumb) in the proportions of a phone's. */
+div:has(> input[role="switch"]) {
+  width: 48px !important;
+  height: 28px !important;
+}
+div:has(> input[role="switch"]) > div:nth-child(1) {
+  height: 100%;
+  border-radius: 14px !important;
+}
+div:has(> input[role="switch"]) > div:nth-child(2) {
+  width: 24px !important;
+  height: 24px !important;
+  margin-left: 2px !important;
+  background: #fff !important;
+}
+div:has(> input[role="switch"]:checked) > div:nth-child(2) {
+  margin-left: -26px !important;
+}

@@ -6,7 +6,8 @@ const VIEWPORTS = [
   { width: 320, height: 640 },
   { width: 390, height: 844 },
 ];
-const ANIMATION_DURATION_MS = 600;
+const ANIMATION_DURATION_MS = 500;
+const THEME_RENDER_DURATION_MS = 100;
 
 export async function expectAccessibleScreen(page, name) {
   const { violations } = await new AxeBuilder({ page })
@@ -27,9 +28,10 @@ export async function expectAccessibleScreen(page, name) {
 export async function saveScreenshots(page, name) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
     for (const colorScheme of ["dark", "light"]) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.waitForTimeout(THEME_RENDER_DURATION_MS);
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${name}.${viewport.width}.${colorScheme}.png`,
       });

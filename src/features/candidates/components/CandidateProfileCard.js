@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import { AppText, Avatar, Card, Column, Divider, Row, TagList } from "../../../components";
 import { formatRate, joinParts } from "../../../helpers/format";
 import { RecordStatusBadge } from "../../sync";
@@ -14,7 +16,7 @@ function Figure({ label, value }) {
       <AppText variant="strong" align="center">
         {value}
       </AppText>
-      <AppText variant="secondary" align="center">
+      <AppText variant="secondary" align="center" style={styles.label}>
         {label}
       </AppText>
     </Column>
@@ -36,7 +38,7 @@ export function CandidateProfileCard({ candidate }) {
       </Row>
       <TagList tags={candidate.skills} />
       <Divider />
-      <Row canWrap gap="sm" justify="space-around">
+      <Row canWrap gap="none" justify="space-around">
         <Figure label="Experience" value={formatExperience(candidate.experienceYears)} />
         <Figure label="Visa" value={VISA_LABELS[candidate.visa]} />
         {candidate.rate != null && <Figure label="Rate" value={formatRate(candidate.rate)} />}
@@ -45,3 +47,7 @@ export function CandidateProfileCard({ candidate }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { fontSize: 12 },
+});
