@@ -134,3 +134,16 @@ test("a new target for a role reaches its users", async ({ app, company }) => {
   await app.openMenuItem("Users");
   await expect(app.getControl(/Maya Iyer.*40 a week/)).toBeVisible();
 });
+
+test("a resent invite shows its new code", async ({ app, company }) => {
+  const adminClient = await createApiClient(company, "admin");
+  const fields = { email: "sam@example.com", fullName: "Sam Okafor", role: "tech_recruiter" };
+  const user = await adminClient.post("/admin/users", fields);
+  await app.signIn(company, "admin");
+  await app.openScreen("UserForm", { userId: user.id });
+
+  await app.pressControl("Resend invite");
+
+  await expect(app.getText(/^[A-Z2-9]{8}$/)).not.toHaveText(user.inviteCode);
+  await app.checkScreen("users/invite-resent");
+});

@@ -1,4 +1,4 @@
-import { DEMO_COMPANY, test } from "../support/fixtures";
+import { DEMO_COMPANY, expect, test } from "../support/fixtures";
 
 test("user and profile screens are accessible", async ({ app }) => {
   await app.captureLoadStates("users/list", {
@@ -29,4 +29,9 @@ test("user and profile screens are accessible", async ({ app }) => {
   await app.pressControl("Close");
   await app.pressControl("Privacy");
   await app.checkScreen("profile/privacy");
+
+  // This screen throws without its params.
+  await app.openScreen("UserHandover");
+  await expect(app.getControl("Try again")).toBeVisible();
+  await app.checkScreen("diagnostics/crash");
 });
