@@ -9,6 +9,7 @@ import {
   SubmissionSummary,
   useSubmission,
 } from "../../features/submissions";
+import { SubmissionInterviews } from "./SubmissionInterviews";
 
 export function SubmissionDetailScreen({ navigation, route }) {
   const { submissionId } = route.params;
@@ -46,6 +47,7 @@ export function SubmissionDetailScreen({ navigation, route }) {
           <>
             <SubmissionSummary submission={submission} />
             <SubmissionProgress submission={submission} canEdit={canEdit} />
+            <SubmissionInterviews submissionId={submissionId} />
             {user.role !== "support" && <SubmissionDetails submission={submission} />}
             {user.role === "admin" && submission.userId !== user.id && (
               <Button
