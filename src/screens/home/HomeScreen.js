@@ -1,5 +1,6 @@
 import { QueryScrollContent, Screen } from "../../components";
 import { AttendanceHomeCard, TeamAttendanceHomeSection } from "../../features/attendance";
+import { SetupChecklistHomeSection } from "../../features/company";
 import {
   HomeSkeleton,
   NeedsAttentionSection,
@@ -17,6 +18,7 @@ import { useCurrentUser } from "../../features/session";
 function AdminSections({ home }) {
   return (
     <>
+      <SetupChecklistHomeSection home={home} />
       <TeamTodayCard home={home} />
       <AttendanceHomeCard home={home} />
       <TeamAttendanceHomeSection home={home} />
