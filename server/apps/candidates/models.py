@@ -4,6 +4,7 @@ from typing import Self
 from uuid import uuid4
 
 from django.apps import apps
+from django.contrib.postgres.expressions import ArraySubquery
 from django.contrib.postgres.fields import ArrayField
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
@@ -11,6 +12,7 @@ from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.core.history import IsolatedHistoricalRecords
+from apps.core.lookups import EqualsAny
 from apps.core.models import MAX_LONG_TEXT_LENGTH, MAX_TEXT_LENGTH, SyncedModel
 
 MAX_SKILL_COUNT = 15
@@ -60,7 +62,8 @@ class CandidateQuerySet(models.QuerySet["Candidate"]):
             return candidates
         if user.is_support:
             interviewed_ids = user.supported_interviews.values("candidate_id")
-            return candidates.filter(models.Q(support_user=user) | models.Q(id__in=interviewed_ids))
+            is_interviewed = EqualsAny(models.F("id"), ArraySubquery(interviewed_ids))
+            return candidates.filter(models.Q(support_user=user) | models.Q(is_interviewed))
         return candidates.filter(owner=user)
 
     def filter_idle(self) -> Self:

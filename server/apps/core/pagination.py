@@ -33,7 +33,7 @@ class KeysetPagination(BasePagination):
             except signing.BadSignature as error:
                 raise ValidationError({"cursor": "Refresh the list and try again."}) from error
 
-        rows = list(queryset.order_by(*ordering)[: PAGE_SIZE + 1])
+        rows = self.fetch_rows(queryset.order_by(*ordering), PAGE_SIZE + 1, request)
         page = rows[:PAGE_SIZE]
         self.next_url = None
         if len(rows) > PAGE_SIZE:
@@ -42,6 +42,9 @@ class KeysetPagination(BasePagination):
                 request.build_absolute_uri(), "cursor", signer.sign_object(last_key)
             )
         return page
+
+    def fetch_rows(self, queryset: Any, row_count: int, request: Request) -> list[Any]:
+        return list(queryset[:row_count])
 
     def get_paginated_response(self, data: Any) -> Response:
         return Response({"results": data, "next": self.next_url})
