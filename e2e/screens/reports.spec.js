@@ -55,5 +55,5 @@ test("an admin's Home, Insights and Rankings are accessible", async ({ app }) =>
   await app.pressControl(/^Rank 1,/);
   await app.checkScreen("rankings/actions");
   await app.pressControl("Send feedback");
-  await expect(app.getControl("Send feedback", "heading")).toBeVisible();
+  await expect(app.getControl("New feedback", "heading")).toBeVisible();
 });

@@ -10,7 +10,6 @@ import {
 } from "../../features/insights";
 import { LiveBadge } from "../../features/live";
 import { usePeriodSelection } from "../../features/periods";
-import { joinParts } from "../../helpers/format";
 
 export function InsightsScreen() {
   const selection = usePeriodSelection({ unit: "month", offset: 0 });
@@ -19,7 +18,7 @@ export function InsightsScreen() {
   return (
     <Screen
       title="Insights"
-      subtitle={joinParts("Everyone", selection.label)}
+      subtitle={selection.label}
       action={
         <Row gap="none">
           <LiveBadge />

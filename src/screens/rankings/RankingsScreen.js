@@ -10,7 +10,7 @@ import { RankingActionSheet, RankingList, RoleFilter, useRankings } from "../../
 import { useCurrentUser } from "../../features/session";
 import { joinParts } from "../../helpers/format";
 import { RECRUITER_ROLES } from "../../helpers/roles";
-import { formatTimeZone } from "../../helpers/timeZones";
+import { describeTimeZone, formatTimeZone } from "../../helpers/timeZones";
 
 const UNIT_OPTIONS = [
   { value: "week", label: "Weekly" },
@@ -43,6 +43,9 @@ export function RankingsScreen({ navigation }) {
   const filters = { ...selection.parameters, role };
   const query = useRankings(filters);
   const isAdmin = user.role === "admin";
+  const { timeZone } = user.company;
+  // The export button leaves an admin's header no room for the full name.
+  const timeZoneText = isAdmin ? describeTimeZone(timeZone).abbreviation : formatTimeZone(timeZone);
   const openSubmissionForm = RECRUITER_ROLES.includes(user.role)
     ? () => navigation.navigate("SubmissionForm")
     : undefined;
@@ -56,7 +59,7 @@ export function RankingsScreen({ navigation }) {
   return (
     <Screen
       title="Rankings"
-      subtitle={joinParts(selection.label, formatTimeZone(user.company.timeZone))}
+      subtitle={joinParts(selection.label, timeZoneText)}
       action={
         <Row gap="none" style={!isAdmin && styles.badgeOnlyAction}>
           <LiveBadge />

@@ -5,7 +5,9 @@ import { ACTIVITY_KINDS, findActivityKind, formatPeriod } from "../../features/p
 import { ScoreCard, ScoreRecordCard, useRankings, useScoreRecords } from "../../features/rankings";
 import { useCurrentUser } from "../../features/session";
 import { joinParts } from "../../helpers/format";
+import { formatDayHeading, getDateString } from "../../helpers/time";
 import { formatTimeZone } from "../../helpers/timeZones";
+import { useNow } from "../../helpers/useNow";
 
 const KIND_OPTIONS = ACTIVITY_KINDS.map(({ kind, label }) => ({ value: kind, label }));
 
@@ -14,6 +16,8 @@ export function ScoreScreen({ navigation, route }) {
   const { userId, filters } = route.params;
   const { period, date } = filters;
   const user = useCurrentUser();
+  const { timeZone } = user.company;
+  const today = getDateString(useNow(), timeZone);
   const [kind, setKind] = useState(user.role === "support" ? "interview" : "submission");
   const row = useRankings(filters).data?.rows.find((item) => item.userId === userId);
   const query = useScoreRecords({ userId, kind, period, date });
@@ -28,7 +32,7 @@ export function ScoreScreen({ navigation, route }) {
   return (
     <Screen
       title={isOwn ? "Your score" : (row?.fullName ?? "Score")}
-      subtitle={joinParts(formatPeriod(period, date), formatTimeZone(user.company.timeZone))}
+      subtitle={joinParts(formatPeriod(period, date), formatTimeZone(timeZone))}
       footer={
         !isOwn && (
           <Button
@@ -46,6 +50,9 @@ export function ScoreScreen({ navigation, route }) {
             {row && <ScoreCard row={row} />}
             <SegmentedControl options={KIND_OPTIONS} value={kind} onChange={setKind} />
           </Column>
+        }
+        getSectionTitle={({ countedAt }) =>
+          formatDayHeading(getDateString(countedAt, timeZone), today)
         }
         renderRow={(record) => (
           <ScoreRecordCard record={record} activity={activity} onPress={() => openRecord(record)} />

@@ -45,5 +45,5 @@ export function Shortcuts({ role }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", flexWrap: "wrap", columnGap: 0, paddingHorizontal: spacing.xs },
-  shortcut: { flexGrow: 1, minWidth: "21%", alignItems: "center", gap: 6 },
+  shortcut: { flexGrow: 1, minWidth: "23%", alignItems: "center", gap: 6 },
 });

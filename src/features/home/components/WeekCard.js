@@ -51,12 +51,14 @@ export function WeekCard({ home }) {
               <AppText variant="label" color="onPrimary">
                 {title}
               </AppText>
-              <AppText variant="display" color="onPrimary">
-                {count}
+              <Row gap="none" align="baseline" canWrap>
+                <AppText variant="display" color="onPrimary">
+                  {count}
+                </AppText>
                 <AppText variant="strong" color="onPrimary">
                   {targetText}
                 </AppText>
-              </AppText>
+              </Row>
             </Column>
             <DailyBars buckets={weeklyTrend.buckets} today={currentWeek.today} />
           </Row>

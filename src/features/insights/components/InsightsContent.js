@@ -1,4 +1,3 @@
-import { radius } from "../../../assets/theme";
 import {
   Card,
   Column,
@@ -25,13 +24,6 @@ function InsightsSkeleton() {
         <SkeletonBlock height={8} />
         <SkeletonBlock width="60%" />
       </Card>
-      <Row gap="sm">
-        {[0, 1, 2].map((index) => (
-          <Column key={index} isFlexible>
-            <SkeletonBlock height={66} borderRadius={radius.card} />
-          </Column>
-        ))}
-      </Row>
       <Card>
         <SkeletonBlock width="50%" />
         <Row gap="lg" align="flex-end">

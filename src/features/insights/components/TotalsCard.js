@@ -16,7 +16,7 @@ function TargetProgress({ insights, isCurrent }) {
       />
       <Row justify="space-between" canWrap>
         <AppText variant="label" color="onPrimary">
-          Target: {formatCount(periodTarget, "submission")}
+          Target: {formatCount(periodTarget, "sub")}
         </AppText>
         {isCurrent && targetToDate < periodTarget && (
           <AppText variant="label" color="onPrimary">
@@ -34,7 +34,7 @@ export function TotalsCard({ insights, selection }) {
     <GradientCard>
       <Row justify="space-between" canWrap>
         <AppText variant="label" color="onPrimary">
-          {selection.label}
+          {user ? selection.label : "Whole team"}
         </AppText>
         {pace && <Badge {...describePace(pace, selection.isCurrent)} />}
       </Row>

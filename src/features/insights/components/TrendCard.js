@@ -1,7 +1,22 @@
+import Svg, { Line } from "react-native-svg";
+
+import { useTheme } from "../../../assets/theme";
 import { AppText, Card, Row } from "../../../components";
 import { findActivityKind } from "../../periods";
 import { formatNumber } from "../lib/insightLabels";
 import { TrendChart } from "./TrendChart";
+
+function TargetLegend({ target }) {
+  const { colors } = useTheme();
+  return (
+    <Row gap="xs">
+      <Svg aria-hidden width={13} height={2}>
+        <Line x2={13} y1={1} y2={1} stroke={colors.muted} strokeDasharray="5 3" />
+      </Svg>
+      <AppText variant="secondary">target {formatNumber(target)}</AppText>
+    </Row>
+  );
+}
 
 export function TrendCard({ insights, selection }) {
   const { trend, trendTarget } = insights;
@@ -15,9 +30,7 @@ export function TrendCard({ insights, selection }) {
         <AppText role="heading" aria-level={2} variant="strong">
           {label} per {trend.interval}
         </AppText>
-        {trendTarget > 0 && (
-          <AppText variant="secondary">– – target {formatNumber(trendTarget)}</AppText>
-        )}
+        {trendTarget > 0 && <TargetLegend target={trendTarget} />}
       </Row>
       <TrendChart trend={trend} target={trendTarget} highlightIndex={highlightIndex} />
     </Card>

@@ -7,27 +7,26 @@ import { AppText } from "../../../components";
 import { formatDateAs } from "../../../helpers/time";
 import { describeTrend, formatNumber } from "../lib/insightLabels";
 
-const PLOT_HEIGHT = 116;
-const CHART_HEIGHT = 146;
-const LABEL_WIDTH = 56;
-const CHARACTER_WIDTH = 7;
-const MIN_AXIS_LABEL_WIDTH = 34;
-// Leaves room for the value above the tallest bar.
-const HEADROOM_RATIO = 1.2;
+const PLOT_HEIGHT = 104;
+const CHART_HEIGHT = 148;
+const LABEL_WIDTH = 48;
+const MIN_LABEL_SPACING = { day: 32, week: 38 };
+// The chart clips its content, so the outer labels need room beside the bars.
+const EDGE_PADDING = 8;
 const BAR_WIDTH_RATIO = 0.62;
-const MUTED_BAR_ALPHA = "59";
+const MUTED_BAR_ALPHA = "66";
 
-function ChartLabel({ isHighlighted, children }) {
+function BarLabel({ count, dateText, isHighlighted }) {
+  const textProps = { variant: "caption", align: "center", allowFontScaling: false };
   return (
-    <AppText
-      variant="caption"
-      color={isHighlighted ? "text" : "muted"}
-      align="center"
-      allowFontScaling={false}
-      style={[styles.label, !isHighlighted && styles.mutedLabel]}
-    >
-      {children}
-    </AppText>
+    <View style={styles.label}>
+      <AppText {...textProps} color={isHighlighted ? "primary" : "text"}>
+        {count > 0 ? formatNumber(count) : "–"}
+      </AppText>
+      <AppText {...textProps} color="muted" style={styles.date}>
+        {dateText}
+      </AppText>
+    </View>
   );
 }
 
@@ -36,29 +35,22 @@ export function TrendChart({ trend, target, highlightIndex }) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const { buckets, interval } = trend;
-  const slotWidth = width / buckets.length;
+  const slotWidth = (width - 2 * EDGE_PADDING) / buckets.length;
   const gap = slotWidth * (1 - BAR_WIDTH_RATIO);
-  const maxCount = Math.max(...buckets.map((bucket) => bucket.count));
+  const barsPerLabel = Math.ceil(MIN_LABEL_SPACING[interval] / slotWidth);
 
-  /** Whether the bar at `index` has a label, when each label needs `labelWidth`. */
-  function hasLabel(index, labelWidth) {
-    return (buckets.length - 1 - index) % Math.ceil(labelWidth / slotWidth) === 0;
-  }
-
+  // BarChart applies initialSpacing to two nested views, so an empty bar provides the padding.
+  const spacer = { value: 0, barWidth: EDGE_PADDING, spacing: gap / 2 };
   const bars = buckets.map(({ startDate, count }, index) => {
     const isHighlighted = index === highlightIndex;
     const isMuted = highlightIndex >= 0 && !isHighlighted;
-    const renderLabel = (text) => <ChartLabel isHighlighted={isHighlighted}>{text}</ChartLabel>;
+    const hasLabel = (buckets.length - 1 - index) % barsPerLabel === 0;
+    const dateText = formatDateAs(startDate, interval === "day" ? "ddd" : "M/D");
     return {
       value: count,
       frontColor: isMuted ? colors.primary + MUTED_BAR_ALPHA : colors.primary,
       labelComponent: () =>
-        hasLabel(index, MIN_AXIS_LABEL_WIDTH) &&
-        renderLabel(formatDateAs(startDate, interval === "day" ? "ddd" : "M/D")),
-      topLabelComponent: () =>
-        count > 0 &&
-        hasLabel(index, formatNumber(maxCount).length * CHARACTER_WIDTH) &&
-        renderLabel(formatNumber(count)),
+        hasLabel && <BarLabel count={count} dateText={dateText} isHighlighted={isHighlighted} />,
     };
   });
 
@@ -73,14 +65,14 @@ export function TrendChart({ trend, target, highlightIndex }) {
       <View aria-hidden style={styles.chart}>
         {width > 0 && (
           <BarChart
-            data={bars}
+            data={[spacer, ...bars]}
             width={width}
             height={PLOT_HEIGHT}
-            maxValue={Math.max(maxCount, target, 1) * HEADROOM_RATIO}
+            maxValue={Math.max(1, target, ...buckets.map((bucket) => bucket.count))}
             noOfSections={1}
             barWidth={slotWidth - gap}
             spacing={gap}
-            initialSpacing={gap / 2}
+            initialSpacing={0}
             endSpacing={0}
             barBorderTopLeftRadius={6}
             barBorderTopRightRadius={6}
@@ -91,6 +83,7 @@ export function TrendChart({ trend, target, highlightIndex }) {
             yAxisLabelWidth={0}
             yAxisThickness={0}
             yAxisExtraHeight={0}
+            xAxisTextNumberOfLines={2}
             xAxisColor={colors.border}
             showReferenceLine1={target > 0}
             referenceLine1Position={target}
@@ -105,6 +98,6 @@ export function TrendChart({ trend, target, highlightIndex }) {
 const styles = StyleSheet.create({
   frame: { height: CHART_HEIGHT },
   chart: { position: "absolute", inset: 0, pointerEvents: "none" },
-  label: { width: LABEL_WIDTH, alignSelf: "center", fontSize: 11 },
-  mutedLabel: { fontWeight: "500" },
+  label: { width: LABEL_WIDTH, alignSelf: "center" },
+  date: { fontSize: 11, fontWeight: "500" },
 });

@@ -60,9 +60,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.sm,
-    paddingLeft: spacing.sm,
-    paddingRight: 14,
+    gap: spacing.xs,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.md,
     paddingVertical: 10,
     borderWidth: 1,
     borderTopWidth: 0,
@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.card,
   },
   lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  rank: { minWidth: 30, alignItems: "center" },
+  rank: { minWidth: 32, alignItems: "center" },
 });

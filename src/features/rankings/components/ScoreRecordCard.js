@@ -1,5 +1,5 @@
 import { AppText, Badge, Card, Column, IconTile, Row } from "../../../components";
-import { formatDate, formatDateTime, getDateString } from "../../../helpers/time";
+import { formatDate, formatTime, getDateString } from "../../../helpers/time";
 import { useCurrentUser } from "../../session";
 
 /** `activity` is an entry of ACTIVITY_KINDS. Times are in company time, as the period is. */
@@ -14,13 +14,16 @@ export function ScoreRecordCard({ record, activity, onPress }) {
           <AppText variant="strong" numberOfLines={2}>
             {record.candidateName}
           </AppText>
-          <AppText variant="secondary">
-            {record.client} · {formatDateTime(record.countedAt, timeZone)}
+          <AppText variant="secondary" numberOfLines={2}>
+            {record.client}
           </AppText>
         </Column>
-        <AppText variant="strong" color="success">
-          +{pointWeights[activity.kind]}
-        </AppText>
+        <Column gap="none">
+          <AppText variant="strong" color="success" align="right">
+            +{pointWeights[activity.kind]}
+          </AppText>
+          <AppText variant="secondary">{formatTime(record.countedAt, timeZone)}</AppText>
+        </Column>
       </Row>
       {(record.isBackdated || record.isDuplicate) && (
         <Row gap="sm" canWrap>
