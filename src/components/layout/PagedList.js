@@ -1,5 +1,4 @@
-import { FlashList } from "@shopify/flash-list";
-import { StyleSheet } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
 import { spacing } from "../../assets/theme";
 import { QueryContent, RefetchErrorNotice } from "../states/QueryContent";
@@ -40,7 +39,8 @@ export function PagedList({
   }
 
   return (
-    <FlashList
+    // Not FlashList: version 2 throws "index out of bounds" when its data shrinks during layout.
+    <FlatList
       data={rows}
       renderItem={renderItem}
       keyExtractor={(row) => row.id}
@@ -49,8 +49,8 @@ export function PagedList({
       refreshControl={useRefreshControl(query.refetch)}
       contentContainerStyle={useContentPadding()}
       keyboardShouldPersistTaps="handled"
-      // When enabled, a new first row is inserted above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={8}
+      windowSize={7}
       ListHeaderComponent={
         <Column gap="sm" style={header && styles.header}>
           {header}
