@@ -14,7 +14,8 @@ function convertNullable(key, value) {
   return { anyOf: [{ ...value, nullable: undefined }, { type: "null" }] };
 }
 
-const ajv = new Ajv({ strict: false, validateFormats: false, validateSchema: false });
+const FORMATS = { email: /@/, uri: /^\w+:/ };
+const ajv = new Ajv({ strict: false, logger: false, formats: FORMATS, validateSchema: false });
 ajv.addSchema(JSON.parse(JSON.stringify({ components }, convertNullable)), "openapi");
 
 function describeViolation({ route, response: { status, data } }) {
