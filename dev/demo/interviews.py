@@ -93,7 +93,9 @@ def build_active_interviews(
 ) -> list[Interview]:
     """Return one that needs an outcome, optionally one in progress, and upcoming ones."""
     recent_time = demo.now.replace(minute=demo.now.minute // 15 * 15, second=0, microsecond=0)
-    past_start_times = [recent_time - timedelta(hours=3), *([recent_time] if has_current else [])]
+    past_start_times = [recent_time - timedelta(minutes=demo.random.randrange(90, 420, 15))]
+    if has_current:
+        past_start_times.append(recent_time)
     interviews = [
         build_interview(
             demo, submission, starts_at, time_zone=demo.company.time_zone, mode=InterviewMode.VIDEO
@@ -132,13 +134,12 @@ def build_recruiter_interviews(
 
 
 def assign_support_user(support_user: User, interviews: list[Interview]) -> None:
-    """Give `support_user` each remote interview that does not overlap their previous one."""
-    previous_end = None
-    for interview in sorted(interviews, key=lambda row: row.starts_at):
-        is_free = previous_end is None or previous_end <= interview.starts_at
-        if is_free and interview.mode != InterviewMode.ONSITE:
+    """Give `support_user` each of the one-hour `interviews` for which they are still free."""
+    start_times: list[datetime] = []
+    for interview in interviews:
+        if all(abs(interview.starts_at - other) >= timedelta(hours=1) for other in start_times):
+            start_times.append(interview.starts_at)
             interview.support_user = support_user
-            previous_end = interview.starts_at + timedelta(minutes=interview.duration_minutes)
 
 
 def load_rows(demo: DemoCompany) -> None:
@@ -152,7 +153,9 @@ def load_rows(demo: DemoCompany) -> None:
                 demo, user, has_current=user in login_recruiters
             )
         ]
-        assign_support_user(support_user, interviews)
+        assign_support_user(
+            support_user, [row for row in interviews if row.mode != InterviewMode.PHONE]
+        )
         Interview.objects.bulk_create(interviews)
     Candidate.objects.filter(interviews__outcome=InterviewOutcome.SCHEDULED).update(
         status=CandidateStatus.INTERVIEWING

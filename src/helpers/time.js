@@ -14,11 +14,16 @@ const DEVICE_CALENDAR_MAX_AGE_MS = 2000;
 const formattersByTimeZone = new Map();
 let deviceCalendar = { readAt: -Infinity };
 
+function isLocale24Hour() {
+  return !new Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions().hour12;
+}
+
 /** Caches getCalendars(), a synchronous native call, so that a list row does not repeat it. */
 function getDeviceCalendar() {
   const now = Date.now();
   if (Math.abs(now - deviceCalendar.readAt) >= DEVICE_CALENDAR_MAX_AGE_MS) {
-    deviceCalendar = { ...getCalendars()[0], readAt: now };
+    const [{ timeZone, uses24hourClock }] = getCalendars();
+    deviceCalendar = { timeZone, is24Hour: uses24hourClock ?? isLocale24Hour(), readAt: now };
   }
   return deviceCalendar;
 }
@@ -145,7 +150,7 @@ export function formatDayHeading(date, today = getDateString()) {
 }
 
 export function isClock24Hour() {
-  return Boolean(getDeviceCalendar().uses24hourClock);
+  return getDeviceCalendar().is24Hour;
 }
 
 /** Formats HH:mm or HH:mm:ss in the device's 12- or 24-hour style. */

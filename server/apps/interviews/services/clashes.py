@@ -4,6 +4,7 @@ from typing import Any
 from django.db import models
 
 from apps.accounts.models import User
+from apps.accounts.workdays import find_workday, get_schedule_office
 from apps.interviews.errors import CandidateUnavailableError
 from apps.interviews.models import Interview, InterviewQuerySet
 from apps.interviews.services.access import has_own_records, is_candidate_visible
@@ -16,7 +17,7 @@ class Availability(models.TextChoices):
 
 
 def is_on_leave(user: User, instant: datetime) -> bool:
-    work_date = instant.astimezone(user.company.zone_info).date()
+    work_date = find_workday(get_schedule_office(user), instant).work_date
     return user.leave_requests.filter_approved().filter_overlapping(work_date, work_date).exists()
 
 

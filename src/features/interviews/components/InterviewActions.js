@@ -89,7 +89,7 @@ function RescheduleButton({ interview }) {
               icon="hourglass"
               tone="warning"
               title="No new time yet"
-              subtitle="Marks it as rescheduled until you have one"
+              subtitle="Marks it as rescheduled for now"
               onPress={markRescheduled}
             />
           </RowGroup>

@@ -4,7 +4,6 @@ import {
   Avatar,
   ChoiceField,
   ListRow,
-  Row,
   RowGroup,
   SectionHeader,
   SelectField,
@@ -79,7 +78,7 @@ function MeetingFields() {
         name="note"
         label="Meeting note"
         placeholder="Interviewers, dial-in, address, topics"
-        hint="The recruiter, the support person and admins see this note."
+        hint="The support person sees this note too."
         rules={LONG_TEXT_RULES}
         multiline
       />
@@ -106,23 +105,19 @@ export function InterviewFormFields({ interviewId, draft }) {
         <CandidateField onSelect={() => setValue("submissionId", null)} />
       )}
       {candidate && <SubmissionField candidateId={candidate.id} />}
-      <Row align="flex-start" gap="sm">
-        <TextField
-          name="client"
-          label="Client"
-          rules={createRequiredTextRules("Enter the client")}
-          autoCapitalize="words"
-          isFlexible
-        />
-        <TextField
-          name="vendorName"
-          label="Vendor"
-          placeholder="Optional"
-          rules={OPTIONAL_TEXT_RULES}
-          autoCapitalize="words"
-          isFlexible
-        />
-      </Row>
+      <TextField
+        name="client"
+        label="Client"
+        rules={createRequiredTextRules("Enter the client")}
+        autoCapitalize="words"
+      />
+      <TextField
+        name="vendorName"
+        label="Vendor"
+        placeholder="Optional"
+        rules={OPTIONAL_TEXT_RULES}
+        autoCapitalize="words"
+      />
       <ChoiceField name="round" label="Round" options={createOptions(INTERVIEW_ROUNDS)} />
       <SectionHeader title="Schedule" />
       <InterviewTimeFields interviewId={interviewId} />

@@ -1,6 +1,15 @@
 import { useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
 
-import { ChoiceField, DateField, Notice, Row, SelectField, TimeField } from "../../../components";
+import {
+  ChoiceField,
+  Column,
+  DateField,
+  Notice,
+  Row,
+  SelectField,
+  TimeField,
+} from "../../../components";
 import { createTimeZoneOptions } from "../../../helpers/timeZones";
 import { useNow } from "../../../helpers/useNow";
 import { ColleagueField } from "../../colleagues";
@@ -45,17 +54,20 @@ export function InterviewTimeFields({ interviewId }) {
   return (
     <>
       <Row align="flex-start" gap="sm">
-        <DateField name="date" label="Date" rules={dependentRules} isFlexible />
+        <Column style={styles.wideColumn}>
+          <DateField name="date" label="Date" rules={dependentRules} />
+        </Column>
         <TimeField name="time" label="Time" rules={TIME_RULES} isFlexible />
       </Row>
       <Row align="flex-start" gap="sm">
-        <SelectField
-          name="timeZone"
-          label="Time zone"
-          options={createTimeZoneOptions(timeZone)}
-          rules={dependentRules}
-          isFlexible
-        />
+        <Column style={styles.wideColumn}>
+          <SelectField
+            name="timeZone"
+            label="Time zone"
+            options={createTimeZoneOptions(timeZone)}
+            rules={dependentRules}
+          />
+        </Column>
         <SelectField
           name="durationMinutes"
           label="Length"
@@ -89,3 +101,7 @@ export function InterviewTimeFields({ interviewId }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  wideColumn: { flex: 1.25 },
+});
