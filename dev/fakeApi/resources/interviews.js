@@ -17,7 +17,7 @@ export const tables = {
     timeZone: "America/New_York",
     durationMinutes: 60,
     mode: "video",
-    meetingUrl: "",
+    meetingUrl: "https://meet.example/482",
     note: "",
     outcome: "scheduled",
     ...fields,
