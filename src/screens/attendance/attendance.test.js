@@ -26,6 +26,17 @@ describe("Check-in on Home", () => {
     expect(app.api.listRequests("POST /attendance/check-out")).toEqual([]);
   });
 
+  it("checks out after a confirmation", async () => {
+    const app = createTestApp();
+    app.api.insertRow("attendance");
+    await app.signIn();
+    await pressControl("Check out");
+
+    await pressControl("Yes, check out");
+
+    expect(await screen.findByText("Checked out")).toBeOnTheScreen();
+  });
+
   it("offers Check in when the loaded Home is from an earlier work day", async () => {
     const app = createTestApp();
     app.api.insertRow("attendance");

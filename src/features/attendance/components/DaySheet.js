@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { Button, DetailRow, ListRow, Notice, RowGroup, Sheet } from "../../../components";
 import { formatDateAs } from "../../../helpers/time";
 import {
-  DAY_STATUSES,
+  describeDay,
   formatDayLeave,
   formatDistance,
   formatDuration,
@@ -27,7 +27,7 @@ function listDetails(attendance) {
 export function DaySheet({ day, calendar, isOwn, onClose }) {
   const navigation = useNavigation();
   const { date, status, attendance, leave, holidayName } = day;
-  const { label, icon, tone } = DAY_STATUSES[status];
+  const { label, icon, tone } = describeDay(day, calendar.currentDate);
   const hasPendingCorrection = calendar.pendingCorrectionDates.includes(date);
   const isWorkingDay = status !== "holiday" && status !== "day_off";
   const canCorrect = isOwn && date <= calendar.currentDate && !hasPendingCorrection;

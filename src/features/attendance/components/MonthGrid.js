@@ -4,14 +4,15 @@ import { MIN_TOUCH_SIZE, radius, spacing, useTheme } from "../../../assets/theme
 import { AppText, Badge, Column, Icon, Row, Touchable } from "../../../components";
 import { formatDateAs } from "../../../helpers/time";
 import { useCurrentUser } from "../../session";
-import { DAY_STATUSES } from "../lib/attendanceLabels";
+import { DAY_STATUSES, describeDay } from "../lib/attendanceLabels";
 import { splitIntoWeeks } from "../lib/months";
 
 const LEGEND = Object.values(DAY_STATUSES).filter(({ isMarked }) => isMarked);
 
-function DayCell({ day, isToday, onPress }) {
+function DayCell({ day, currentDate, onPress }) {
   const { tones } = useTheme();
-  const { label, tone, icon, isMarked } = DAY_STATUSES[day.status];
+  const { label, tone, icon, isMarked } = describeDay(day, currentDate);
+  const isToday = day.date === currentDate;
   const dateLabel = formatDateAs(day.date, "dddd, MMMM D");
   return (
     <Touchable
@@ -56,7 +57,7 @@ export function MonthGrid({ calendar, onSelectDate }) {
               <DayCell
                 key={day.date}
                 day={day}
-                isToday={day.date === calendar.currentDate}
+                currentDate={calendar.currentDate}
                 onPress={() => onSelectDate(day.date)}
               />
             ) : (

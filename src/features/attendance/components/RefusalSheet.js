@@ -1,5 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
+
 import { MessageSheet } from "../../../components";
 import { LocationError, LocationErrorSheet } from "../../location";
+import { useCurrentUser } from "../../session";
 import { formatDistance, formatOfficeName } from "../lib/attendanceLabels";
 
 // A refusal without a `title` uses the error's message. A retry cannot change one with `isFinal`.
@@ -48,12 +51,34 @@ function describeRefusal({ code, context }) {
   };
 }
 
+function ChooseOfficeSheet({ userId, onClose }) {
+  const navigation = useNavigation();
+
+  function openUserForm() {
+    onClose();
+    navigation.navigate("UserForm", { userId });
+  }
+
+  return (
+    <MessageSheet
+      {...REFUSALS.no_office}
+      message="Choose the office where you work. Then you can check in there."
+      action={{ label: "Choose my office", onPress: openUserForm }}
+      onClose={onClose}
+    />
+  );
+}
+
 /** Explains the error of `write`, which comes from usePositionWrite. */
 export function RefusalSheet({ write }) {
+  const user = useCurrentUser();
   const { error, startWrite, clearError } = write;
   if (!error) return null;
   if (error instanceof LocationError) {
     return <LocationErrorSheet error={error} onRetry={startWrite} onClose={clearError} />;
+  }
+  if (error.code === "no_office" && user.role === "admin") {
+    return <ChooseOfficeSheet userId={user.id} onClose={clearError} />;
   }
   const { isFinal, ...sheetProps } = describeRefusal(error);
   return (

@@ -41,7 +41,7 @@ function renderMember(member) {
     <TeamMemberCard
       member={member}
       date={member.day.date}
-      subtitle={joinParts(member.officeName ?? "No office", formatDaySummary(member.day))}
+      subtitle={joinParts(formatDaySummary(member.day), member.officeName ?? "No office")}
       trailing={<Badge label={label} tone={tone} />}
     />
   );

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { radius } from "../../../assets/theme";
+import { radius, spacing } from "../../../assets/theme";
 import {
   AppText,
   Badge,
@@ -99,5 +99,5 @@ export function TodayCard({ query }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, paddingHorizontal: 8 },
+  button: { flexGrow: 1, marginTop: spacing.xs, paddingHorizontal: spacing.sm },
 });

@@ -28,6 +28,14 @@ export const CORRECTION_KINDS = {
   remote_day: { title: "Remote day", label: "Remote", icon: "home", tone: "violet" },
 };
 
+/** Returns the entry of DAY_STATUSES for `day`, refined for a day that is still to be worked. */
+export function describeDay({ date, status, leave }, currentDate) {
+  const description = DAY_STATUSES[status];
+  if (leave && !description.isMarked) return { ...DAY_STATUSES.leave, label: "Half-day leave" };
+  const isUpcoming = status === "untracked" && date > currentDate;
+  return isUpcoming ? { ...description, label: "Working day" } : description;
+}
+
 export function formatDuration(minuteCount) {
   const hourCount = Math.floor(minuteCount / 60);
   return hourCount > 0 ? `${hourCount}h ${minuteCount % 60}m` : `${minuteCount}m`;

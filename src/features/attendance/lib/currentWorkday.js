@@ -24,7 +24,7 @@ export function getWorkedMinutes(attendance, now) {
 
 /** What a user who has not checked in should know about `today`, which can be undefined. */
 export function formatCheckInHint(today, office, now) {
-  if (!office) return "Ask your admin for an office";
+  if (!office) return "No office yet";
   if (!today) return formatOfficeName(office.name);
   const { status, holidayName } = today.day;
   if (status === "holiday") return holidayName;

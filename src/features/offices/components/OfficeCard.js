@@ -1,14 +1,4 @@
-import {
-  AppText,
-  Badge,
-  Card,
-  Column,
-  Divider,
-  Icon,
-  IconText,
-  IconTile,
-  Row,
-} from "../../../components";
+import { AppText, Card, Column, Divider, Icon, IconText, IconTile, Row } from "../../../components";
 import { formatCount, joinParts } from "../../../helpers/format";
 import { formatWallTime } from "../../../helpers/time";
 import { formatTimeZone } from "../../../helpers/timeZones";
@@ -30,11 +20,11 @@ export function OfficeCard({ office, onPress }) {
             )}
           </AppText>
         </Column>
-        {isNightShift(office) && <Badge icon="moon" tone="violet" label="Nights" />}
         <Icon name="chevron-forward" size={18} color="muted" />
       </Row>
       <Divider />
       <Row canWrap>
+        {isNightShift(office) && <IconText icon="moon" color="violet" text="Nights" />}
         <IconText icon="calendar-outline" text={formatWorkingDays(office.workingDays)} />
         <IconText icon="alarm-outline" text={`Due ${formatWallTime(office.lateThresholdTime)}`} />
         <IconText icon="locate-outline" text={`${office.radiusM} m`} />

@@ -7,7 +7,7 @@ import { httpClient } from "../../../api/httpClient";
  * @property {string} path
  * @property {string[]} queryKey
  * @property {string[]} topics The topics that a write changes.
- * @property {string} label Names the request in toasts.
+ * @property {string} label Names the request in toasts and buttons.
  * @property {boolean} canAdminCancelApproved
  */
 

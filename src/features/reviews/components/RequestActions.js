@@ -35,11 +35,12 @@ export function ReviewActions({ resource, request, comment, onChangeComment }) {
 export function CancelButton({ resource, request, isOwn }) {
   const requestConfirmation = useConfirmation();
   const { sendDecision, busyDecision } = useDecision(resource, request.id);
+  const noun = request.status === "pending" ? "request" : resource.label.toLowerCase();
 
   async function handlePress() {
     const isConfirmed = await requestConfirmation({
       icon: "close-circle",
-      title: `Cancel this ${request.status} request?`,
+      title: `Cancel this ${request.status} ${noun}?`,
       message: isOwn ? "You can send a new one later." : `${request.userName} will be notified.`,
       confirmLabel: "Yes, cancel it",
       cancelLabel: "Keep it",
@@ -51,7 +52,7 @@ export function CancelButton({ resource, request, isOwn }) {
   return (
     <Button
       isCompact
-      label="Cancel request"
+      label={`Cancel ${noun}`}
       variant="secondary"
       isBusy={busyDecision !== null}
       onPress={handlePress}
