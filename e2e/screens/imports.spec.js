@@ -21,19 +21,24 @@ test("the steps of an import are accessible", async ({ app, company }) => {
   await app.checkScreen("imports/file-refused");
 
   // The job stays in its first status for as long as its polls get no response.
-  await app.page.route("**/imports/*", () => {});
+  let resumePolls;
+  const resumeSignal = new Promise((resolve) => (resumePolls = resolve));
+  await app.page.route("**/imports/*", (route) => resumeSignal.then(() => route.continue()));
   await chooseFile(app, UNTIDY_FILE);
   await expect(app.getText("Checking your file")).toBeVisible();
   await app.checkScreen("imports/progress");
-  await app.page.unrouteAll({ behavior: "ignoreErrors" });
+  resumePolls();
+  await app.page.unrouteAll({ behavior: "wait" });
 
   await expect(app.getControl("Choose the date order")).toBeVisible();
   await app.checkScreen("imports/review");
   await app.pressControl("Month first", "radio");
   await app.pressControl(/Rate “120k”/);
+  await expect(app.getControl("Rate", "dialog")).toBeVisible();
   await app.checkScreen("imports/answer-text");
   await app.pressControl("Close");
   await app.pressControl(/Visa “EAD”/);
+  await expect(app.getControl("Visa", "dialog")).toBeVisible();
   await app.checkScreen("imports/answer-choice");
   await app.pressControl("H4 EAD");
   await expect(app.getControl("Import 4 candidates")).toBeEnabled();
@@ -47,7 +52,7 @@ test("the steps of an import are accessible", async ({ app, company }) => {
   await app.pressControl("Undo import");
   await app.checkScreen("imports/undo");
   await app.pressControl("Remove candidates");
-  await expect(app.getText("4 candidates removed.")).toBeVisible();
+  await expect(app.getText("Import undone")).toBeVisible();
   await app.checkScreen("imports/undone");
 });
 

@@ -134,7 +134,8 @@ def read_worksheet_rows(worksheet: CalamineSheet) -> Rows:
     # iter_rows omits empty leading columns.
     padding = [""] * (worksheet.start[1] if worksheet.start else 0)
     open_merges: dict[int, tuple[int, str]] = {}
-    for row_index, values in enumerate(worksheet.iter_rows(preserve_errors=True)):
+    value_rows: Iterator[list[Any]] = worksheet.iter_rows(preserve_errors=True)
+    for row_index, values in enumerate(value_rows):
         cells = padding + [format_cell(value) for value in values]
         for column, last_row in merges_by_first_row.get(row_index, {}).items():
             if column < len(cells):

@@ -24,7 +24,7 @@ function ColumnRow({ column, fieldLabel = SKIP_LABEL, isExpanded, ...touchablePr
       style={styles.row}
       {...touchableProps}
     >
-      <Column gap="none" style={styles.source}>
+      <Column gap="none" style={styles.half}>
         <AppText color={isExpanded ? "text" : "muted"} numberOfLines={2}>
           {column.heading}
         </AppText>
@@ -35,7 +35,7 @@ function ColumnRow({ column, fieldLabel = SKIP_LABEL, isExpanded, ...touchablePr
         )}
       </Column>
       <Icon name="arrow-forward" size={16} color="muted" />
-      <AppText variant="strong" color={column.field ? "text" : "muted"} style={styles.target}>
+      <AppText variant="strong" color={column.field ? "text" : "muted"} style={styles.half}>
         {fieldLabel}
       </AppText>
       {isExpanded && <Icon name="chevron-down" size={16} color="muted" />}
@@ -47,7 +47,7 @@ function describeHiddenColumns(columns) {
   const hiddenCount = columns.filter((column) => column.field).length - COLLAPSED_COLUMN_COUNT;
   const skippedHeadings = columns
     .filter((column) => !column.field && column.example)
-    .map((column) => column.heading);
+    .map((column) => `“${column.heading}”`);
   return joinParts(
     hiddenCount > 0 && `${hiddenCount} more matched`,
     skippedHeadings.length > 0 && `Not imported: ${skippedHeadings.join(", ")}`,
@@ -109,6 +109,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
   },
-  source: { flex: 3 },
-  target: { flex: 2 },
+  half: { flex: 1 },
 });

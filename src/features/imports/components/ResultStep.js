@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { Button, Notice, ScrollContent, useConfirmation } from "../../../components";
+import { Button, Notice, Row, ScrollContent, StatTile, useConfirmation } from "../../../components";
 import { formatDateTime } from "../../../helpers/time";
 import { useImportActions } from "../hooks/useImportWrites";
 import { formatRecordCount, IMPORT_KINDS } from "../lib/importLabels";
@@ -11,14 +11,29 @@ import { StepSummary } from "./StepSummary";
 
 function UndoneSummary({ job }) {
   const keptCount = job.validRowCount - job.removedRowCount;
-  const keptText = ` Left alone: ${formatRecordCount(job, keptCount)} edited or used since.`;
   return (
-    <StepSummary
-      icon="arrow-undo"
-      tone="accent"
-      title="Import undone"
-      message={`${formatRecordCount(job, job.removedRowCount)} removed.${keptCount > 0 ? keptText : ""}`}
-    />
+    <>
+      <StepSummary
+        icon="arrow-undo"
+        tone="accent"
+        title="Import undone"
+        message="You can fix the file and import it again."
+      />
+      <Row gap="sm">
+        <StatTile
+          icon="trash"
+          tone="danger"
+          value={job.removedRowCount.toLocaleString("en-US")}
+          label="Removed"
+        />
+        <StatTile
+          icon="shield-checkmark"
+          tone="success"
+          value={keptCount.toLocaleString("en-US")}
+          label="Kept: edited or used"
+        />
+      </Row>
+    </>
   );
 }
 

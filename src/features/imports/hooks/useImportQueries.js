@@ -3,6 +3,7 @@ import { useEffect } from "react";
 
 import { invalidateTopics } from "../../../api/queryClient";
 import { usePagedQuery } from "../../../api/usePagedQuery";
+import { isRecordGone } from "../../../components";
 import { fetchImport, fetchImportPage } from "../api/importApi";
 import { IMPORT_KINDS, isImportRunning } from "../lib/importLabels";
 
@@ -24,7 +25,8 @@ export function useImport(importId) {
     queryKey: getImportKey(importId),
     queryFn: () => fetchImport(importId),
     enabled: Boolean(importId),
-    refetchInterval: ({ state }) => isImportRunning(state.data) && POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      isImportRunning(state.data) && !isRecordGone(state) && POLL_INTERVAL_MS,
   });
   const { kind, status } = query.data ?? {};
   useEffect(() => {
