@@ -23,15 +23,11 @@ def validate_email_domain(company: Company, email: str) -> None:
 
 
 def find_active_user(company_code: str, email: str) -> User | None:
-    """Set the company of `company_code` for this transaction, and look up `email` in it.
-
-    The row is locked, so that no session starts during a password change or a deactivation.
-    """
+    """Set the company of `company_code` for this transaction, and look up `email` in it."""
     company = get_company_by_code(company_code)
     validate_email_domain(company, email)
     set_current_company(company.id)
-    users = User.objects.select_for_update(no_key=True)
-    return users.filter(email=email.lower(), active=True).first()
+    return User.objects.filter(email=email.lower(), active=True).first()
 
 
 def authenticate_user(company_code: str, email: str, password: str) -> User:
@@ -41,5 +37,10 @@ def authenticate_user(company_code: str, email: str, password: str) -> User:
         make_password(password)
         raise InvalidCredentialsError
     if not user.check_password(password):
+        raise InvalidCredentialsError
+    # The lock stops a session from starting during a password change or a deactivation. Taking it
+    # before hashing would queue concurrent guesses, and the delay would reveal the account.
+    unchanged_user = User.objects.filter(pk=user.pk, password=user.password, active=True)
+    if not unchanged_user.select_for_update(no_key=True).exists():
         raise InvalidCredentialsError
     return user
