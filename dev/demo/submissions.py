@@ -164,7 +164,10 @@ def load_recruiter_rows(demo: DemoCompany, user: User) -> None:
 
     open_recent_submissions(demo, submissions, active_candidates)
 
-    remaining_days_by_hire = {early_hire: random.randint(9, 28), recent_hire: 180}
+    remaining_days_by_hire = {
+        early_hire: random.randint(9, 28),
+        recent_hire: random.randint(150, 330),
+    }
     submitted_candidates = {row.candidate for row in submissions}
     placements = [
         place_candidate(demo, submissions, candidate, remaining_days)

@@ -12,6 +12,7 @@ from apps.core.filters import ApiFilterSet, VisibleRowFilter
 from apps.core.models import MAX_TEXT_LENGTH
 from apps.requirements.models import Requirement
 from apps.submissions.models import PlacementQuerySet, SubmissionQuerySet, SubmissionStatus
+from apps.submissions.services.names import NameColumn, list_matching_names
 
 FILTERS_AVAILABLE_TO_SUPPORT = {"candidateId", "vendor", "client"}
 
@@ -47,10 +48,16 @@ class SubmissionFilterSet(SupportRestrictedFilterSet):
     date_from = CompanyDateFilter(field_name="submitted_at", lookup_expr="gte")
     date_to = CompanyDateFilter(field_name="submitted_at", lookup_expr="lt")
     requirement_id = VisibleRowFilter(Requirement)
-    vendor = filters.CharFilter("vendor_name", "icontains", max_length=MAX_TEXT_LENGTH)
-    client = filters.CharFilter("client", "icontains", max_length=MAX_TEXT_LENGTH)
+    vendor = filters.CharFilter("vendor_name", method="filter_by_name", max_length=MAX_TEXT_LENGTH)
+    client = filters.CharFilter("client", method="filter_by_name", max_length=MAX_TEXT_LENGTH)
     status = filters.MultipleChoiceFilter(choices=SubmissionStatus.choices, distinct=False)
     is_quiet = filters.BooleanFilter(method="filter_quiet")
+
+    def filter_by_name(self, submissions: QuerySet, column: NameColumn, text: str) -> QuerySet:
+        # Only an admin sees too many rows to compare each with `text`.
+        if self.request.user.is_admin:
+            return submissions.filter(**{f"{column}__in": list_matching_names(column, text)})
+        return submissions.filter(**{f"{column}__icontains": text})
 
     def filter_quiet(self, submissions: SubmissionQuerySet, name: str, is_quiet: bool) -> QuerySet:
         return submissions.filter_quiet() if is_quiet else submissions

@@ -5,7 +5,7 @@ from django.contrib.postgres.expressions import ArraySubquery
 from django.db import models
 from django.utils import timezone
 
-from apps.accounts.models import User
+from apps.accounts.models import RECRUITER_ROLES, User
 from apps.candidates.models import RATE_VALIDATORS, Candidate
 from apps.core.lookups import EqualsAny
 from apps.core.models import MAX_TEXT_LENGTH, CompanyModel, SyncedModel
@@ -28,20 +28,43 @@ class SubmissionStatus(models.TextChoices):
 OPEN_SUBMISSION_STATUSES = (SubmissionStatus.SUBMITTED, SubmissionStatus.INTERVIEW)
 
 
+def build_visible_candidate_condition(user: User) -> models.Q:
+    candidate_ids = ArraySubquery(Candidate.objects.filter_visible_rows(user).values("id"))
+    return models.Q(EqualsAny(models.F("candidate_id"), candidate_ids))
+
+
 def build_visibility_condition(user: User) -> models.Q:
     """Select the rows of `user`, and the rows of colleagues on candidates that `user` may see."""
     if user.is_admin:
         return models.Q()
-    candidate_ids = ArraySubquery(Candidate.objects.filter_visible_rows(user).values("id"))
-    has_visible_candidate = models.Q(EqualsAny(models.F("candidate_id"), candidate_ids))
     if user.is_support:
-        return has_visible_candidate
-    return models.Q(user=user) | has_visible_candidate
+        return build_visible_candidate_condition(user)
+    return models.Q(user=user) | build_visible_candidate_condition(user)
 
 
 class SubmissionQuerySet(models.QuerySet["Submission"]):
     def filter_visible_rows(self, user: User) -> Self:
         return self.filter(build_visibility_condition(user))
+
+    def select_first_visible_rows(self, user: User, row_count: int) -> Self:
+        """Return filter_visible_rows(user)[:row_count] of this ordered queryset.
+
+        For an OR with a LIMIT, PostgreSQL reads the whole company's rows in order until enough
+        match. Selecting each side of the OR separately uses one index for each.
+        """
+        if user.role not in RECRUITER_ROLES:
+            return self.filter_visible_rows(user)[:row_count]
+        own_ids = self.filter(user=user).values("id")[:row_count]
+        rows_on_own_candidates = self.model.objects.filter(build_visible_candidate_condition(user))
+        colleague_ids = rows_on_own_candidates.exclude(user=user).values("id")
+        visible_ids = ArraySubquery(colleague_ids.union(own_ids, all=True))
+        return self.filter(EqualsAny(models.F("id"), visible_ids))[:row_count]
+
+    def load_details(self) -> Self:
+        """Load the candidate's name and the placement of each row."""
+        field_names = [field.name for field in self.model._meta.fields]
+        rows = self.select_related("candidate", "placement")
+        return rows.only(*field_names, "candidate__full_name", "placement")
 
     def filter_quiet(self) -> Self:
         """Select the unanswered submissions that were not sent or followed up recently."""
@@ -93,8 +116,12 @@ class Submission(SyncedModel):
             ),
             models.Index(name="submission_user", fields=["company", "user", "submitted_at", "id"]),
             models.Index(
-                name="submission_candidate", fields=["company", "candidate", "submitted_at", "id"]
+                name="submission_candidate",
+                fields=["company", "candidate", "submitted_at", "id"],
+                include=["user"],
             ),
+            models.Index(name="submission_vendor", fields=["company", "vendor_name"]),
+            models.Index(name="submission_client", fields=["company", "client"]),
             models.Index(
                 name="submission_status",
                 fields=["company", "status", "submitted_at", "id"],

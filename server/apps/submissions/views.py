@@ -14,6 +14,7 @@ from apps.core.serializers import validate_input
 from apps.core.writes import IdempotentCreateMixin, LastWriteWinsUpdateMixin
 from apps.submissions.filters import PlacementFilterSet, SubmissionFilterSet
 from apps.submissions.models import Placement, Submission
+from apps.submissions.pagination import VisibleSubmissionPagination
 from apps.submissions.permissions import IsReadOnlyForColleagues
 from apps.submissions.serializers import (
     DuplicateCheckSerializer,
@@ -34,15 +35,20 @@ from apps.submissions.services.recent_jobs import list_recent_jobs
 class SubmissionViewSet(
     IdempotentCreateMixin,
     LastWriteWinsUpdateMixin,
-    ListModelMixin,
     RetrieveModelMixin,
     VisibleRowsViewSet,
 ):
-    queryset = Submission.objects.select_related("candidate", "placement")
+    queryset = Submission.objects.load_details()
     serializer_class = SubmissionSerializer
     filterset_class = SubmissionFilterSet
     permission_classes = [IsReadOnlyForSupport, IsReadOnlyForColleagues]
+    pagination_class = VisibleSubmissionPagination
     ordering = ("-submitted_at", "-id")
+
+    def list(self, request: Request) -> Response:
+        # Not through get_queryset(): pagination_class selects the visible rows.
+        page = self.paginate_queryset(self.filter_queryset(Submission.objects.load_details()))
+        return self.get_paginated_response(self.get_serializer(page, many=True).data)
 
     def create_row(self, fields: dict[str, Any]) -> Submission:
         return create_submission(self.user, fields)
@@ -56,13 +62,13 @@ class SubmissionViewSet(
     def update_row(self, row: Submission, changes: dict[str, Any]) -> None:
         update_submission(row, self.locked_candidate, changes)
         # The update can change duplicate_of and the placement through other instances.
-        row.refresh_from_db(from_queryset=self.queryset)
+        row.refresh_from_db(from_queryset=Submission.objects.load_details())
 
     @extend_schema(responses=RecentJobListSerializer)
     @action(detail=False, url_path="recent-jobs", permission_classes=[IsRecruiterOrAdmin])
     def list_jobs(self, request: Request) -> Response:
         """The jobs of the caller's newest submissions, for one-tap fills and suggestions."""
-        jobs = list_recent_jobs(self.get_queryset())
+        jobs = list_recent_jobs(self.user)
         return Response(RecentJobListSerializer({"jobs": jobs}).data)
 
     @extend_schema(parameters=[DuplicateQuerySerializer], responses=DuplicateCheckSerializer)

@@ -2,10 +2,12 @@ import { useState } from "react";
 
 import {
   Button,
+  Column,
   IconButton,
   isRecordGone,
   QueryScrollContent,
   Screen,
+  SectionHeader,
   SegmentedControl,
 } from "../../components";
 import {
@@ -44,7 +46,10 @@ export function RequirementDetailScreen({ navigation, route }) {
         {(requirement) => (
           <>
             <RequirementCard requirement={requirement} isExpanded />
-            <RequirementStatusChoice requirement={requirement} />
+            <Column gap="xs">
+              <SectionHeader title="Status" />
+              <RequirementStatusChoice requirement={requirement} />
+            </Column>
             <SegmentedControl options={TABS} value={tab} onChange={setTab} />
             {tab === "matches" && (
               <CandidateMatchList

@@ -46,7 +46,7 @@ export function RequirementsScreen({ navigation, route }) {
             <EmptyState
               icon="briefcase"
               title={isOpenList ? "No open requirements" : "No requirements yet"}
-              message="Add a client's job to see which candidates fit it best."
+              message="Add a client's job, and your candidates are ranked by how well they fit."
               action={{ label: "Add requirement", icon: "add", onPress: openForm }}
             />
           )

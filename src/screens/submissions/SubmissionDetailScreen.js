@@ -1,4 +1,11 @@
-import { Button, IconButton, isRecordGone, QueryScrollContent, Screen } from "../../components";
+import {
+  Button,
+  IconButton,
+  isRecordGone,
+  Notice,
+  QueryScrollContent,
+  Screen,
+} from "../../components";
 import { useCurrentUser } from "../../features/session";
 import {
   canEditSubmission,
@@ -16,6 +23,7 @@ export function SubmissionDetailScreen({ navigation, route }) {
   const user = useCurrentUser();
   const query = useSubmission(submissionId);
   const submission = isRecordGone(query) ? undefined : query.data;
+  const isSupport = user.role === "support";
   const canEdit = submission !== undefined && canEditSubmission(submission, user);
 
   const openForm = () => navigation.navigate("SubmissionForm", { submissionId });
@@ -46,9 +54,13 @@ export function SubmissionDetailScreen({ navigation, route }) {
         {() => (
           <>
             <SubmissionSummary submission={submission} />
-            <SubmissionProgress submission={submission} canEdit={canEdit} />
+            {!isSupport && <SubmissionProgress submission={submission} canEdit={canEdit} />}
             <SubmissionInterviews submissionId={submissionId} />
-            {user.role !== "support" && <SubmissionDetails submission={submission} />}
+            {isSupport ? (
+              <Notice message="Only the recruiter and admins see the status, rate and dates." />
+            ) : (
+              <SubmissionDetails submission={submission} />
+            )}
             {user.role === "admin" && submission.userId !== user.id && (
               <Button
                 label="Send feedback"

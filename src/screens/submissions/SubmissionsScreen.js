@@ -9,6 +9,7 @@ import {
   useFilters,
 } from "../../components";
 import { ExportButton } from "../../features/exports";
+import { useHome } from "../../features/home";
 import { useCurrentUser } from "../../features/session";
 import {
   SubmissionFilters,
@@ -18,6 +19,12 @@ import {
   useSubmissionList,
 } from "../../features/submissions";
 import { formatDayHeading, getDateString } from "../../helpers/time";
+
+function formatRecentCount(home) {
+  if (!home) return undefined;
+  if (home.teamToday) return `${home.teamToday.submissionCount} today`;
+  return `${home.weeklySubmissionCount} this week`;
+}
 
 function NoSubmissionsState({ filters, onClear, onAdd }) {
   const filterCount = Object.keys(filters).length;
@@ -47,6 +54,7 @@ export function SubmissionsScreen({ navigation, route }) {
   const { timeZone } = useCurrentUser().company;
   const { filters, hasFilters, updateFilters, clearFilters } = useFilters(route.params);
   const query = useSubmissionList(filters);
+  const { data: home } = useHome();
   const { changeStatus, recordFollowUp } = useSubmissionActions();
   const [sheetSubmission, setSheetSubmission] = useState(null);
   const today = getDateString(new Date(), timeZone);
@@ -57,6 +65,7 @@ export function SubmissionsScreen({ navigation, route }) {
   return (
     <Screen
       title="Submissions"
+      subtitle={formatRecentCount(home)}
       action={
         <>
           <ExportButton kind="submissions" filters={filters} />

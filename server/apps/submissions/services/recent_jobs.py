@@ -1,7 +1,6 @@
 from typing import Any
 
-from django.db.models import QuerySet
-
+from apps.accounts.models import User
 from apps.submissions.models import Submission
 
 SAMPLE_SUBMISSION_COUNT = 300
@@ -9,9 +8,10 @@ MAX_JOB_COUNT = 100
 JOB_KEY_NAMES = ("vendor_name", "client", "job_title")
 
 
-def list_recent_jobs(submissions: QuerySet[Submission]) -> list[dict[str, Any]]:
-    """Return the distinct jobs of the newest `submissions`, most recently submitted first."""
-    rows = submissions.order_by("-submitted_at", "-id").values(
+def list_recent_jobs(user: User) -> list[dict[str, Any]]:
+    """Return the distinct jobs of the newest submissions that `user` may see, newest first."""
+    submissions = Submission.objects.order_by("-submitted_at", "-id")
+    rows = submissions.select_first_visible_rows(user, SAMPLE_SUBMISSION_COUNT).values(
         *JOB_KEY_NAMES, "vendor_contact", "job_location", "submitted_at"
     )
     jobs_by_key: dict[tuple[str, ...], dict[str, Any]] = {}

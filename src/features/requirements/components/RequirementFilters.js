@@ -1,5 +1,4 @@
-import { ChipRow, FilterChip, SearchField } from "../../../components";
-import { ToggleFilterChip } from "../../../components/controls/ToggleFilterChip";
+import { ChipRow, FilterChip, SearchField, ToggleFilterChip } from "../../../components";
 import { createOptions } from "../../../helpers/format";
 import { RECRUITER_ROLES } from "../../../helpers/roles";
 import { useColleagueOptions } from "../../colleagues";

@@ -1,5 +1,4 @@
-import { useToast } from "../../../components";
-import { ChipGroup } from "../../../components/controls/ChipGroup";
+import { ChipGroup, useToast } from "../../../components";
 import { createOptions } from "../../../helpers/format";
 import { useUpdateRequirement } from "../hooks/useRequirementWrites";
 import { REQUIREMENT_STATUSES } from "../lib/requirementLabels";

@@ -1,5 +1,4 @@
-import { ChipRow } from "../../../components";
-import { ToggleFilterChip } from "../../../components/controls/ToggleFilterChip";
+import { ChipRow, ToggleFilterChip } from "../../../components";
 import { CandidateFilterChip } from "./CandidateFilterChip";
 import { DateRangeFilterChip } from "./DateRangeFilterChip";
 import { RecruiterFilterChip } from "./RecruiterFilterChip";

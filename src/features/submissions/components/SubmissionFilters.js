@@ -9,7 +9,8 @@ import { VendorFilterChip } from "./VendorFilterChip";
 /** The filters that other screens set come first, so that they are visible without scrolling. */
 export function SubmissionFilters({ filters, onChange }) {
   return (
-    <ChipRow>
+    // The key scrolls the row back to its start when the follow-up chip moves there.
+    <ChipRow key={String(filters.isQuiet)}>
       {filters.isQuiet && (
         <ActiveFilterChip label="Needs follow-up" onClear={() => onChange({ isQuiet: false })} />
       )}

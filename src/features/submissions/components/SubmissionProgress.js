@@ -1,59 +1,71 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 
-import { Button, ListRow, RowGroup, SectionHeader } from "../../../components";
-import { ChipGroup } from "../../../components/controls/ChipGroup";
-import { createOptions } from "../../../helpers/format";
+import { AppText, Button, ListRow, RowGroup } from "../../../components";
 import { formatDayHeading, getDateString } from "../../../helpers/time";
 import { useSubmissionActions } from "../hooks/useSubmissionActions";
 import { formatPlacementDates } from "../lib/placementLabels";
 import { isOpenSubmission, SUBMISSION_STATUSES } from "../lib/submissionStatuses";
+import { SubmissionStatusSheet } from "./SubmissionStatusSheet";
+
+const CHANGE_LABEL = (
+  <AppText variant="label" color="accent">
+    Change
+  </AppText>
+);
 
 /** The status of `submission`, with its placement or its last follow-up. */
 export function SubmissionProgress({ submission, canEdit }) {
   const navigation = useNavigation();
   const { changeStatus, recordFollowUp } = useSubmissionActions();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { id: submissionId, status, followedUpAt } = submission;
-  const openPlacementForm = () => navigation.navigate("PlacementForm", { submissionId });
+  const { label, tone, icon } = SUBMISSION_STATUSES[status];
+  const getEditProps = (onPress) => canEdit && { onPress, trailing: CHANGE_LABEL };
+  const followUpButton = (
+    <Button
+      isCompact
+      variant="tonal"
+      label="Followed up"
+      onPress={() => recordFollowUp(submission)}
+    />
+  );
+
   return (
     <>
-      {canEdit && (
-        <>
-          <SectionHeader title="Status" />
-          <ChipGroup
-            label="Status"
-            options={createOptions(SUBMISSION_STATUSES)}
-            value={status}
-            onChange={(nextStatus) => changeStatus(submission, nextStatus)}
-          />
-        </>
-      )}
-      {submission.status === "placed" && (
-        <RowGroup>
+      <RowGroup>
+        <ListRow
+          icon={icon}
+          tone={tone}
+          title="Status"
+          subtitle={label}
+          {...getEditProps(() => setIsSheetVisible(true))}
+        />
+        {status === "placed" && (
           <ListRow
-            icon="ribbon"
-            tone="success"
+            icon="calendar"
+            tone="neutral"
             title="Placement dates"
             subtitle={formatPlacementDates(submission)}
-            onPress={canEdit ? openPlacementForm : undefined}
+            {...getEditProps(() => navigation.navigate("PlacementForm", { submissionId }))}
           />
-        </RowGroup>
-      )}
-      {canEdit && isOpenSubmission(submission) && (
-        <RowGroup>
+        )}
+        {isOpenSubmission(submission) && (
           <ListRow
-            title="Last follow-up"
+            icon="call"
+            tone="neutral"
+            title="Follow-up"
             subtitle={followedUpAt ? formatDayHeading(getDateString(followedUpAt)) : "None yet"}
-            trailing={
-              <Button
-                isCompact
-                variant="tonal"
-                icon="checkmark"
-                label="Followed up"
-                onPress={() => recordFollowUp(submission)}
-              />
-            }
+            trailing={canEdit && followUpButton}
           />
-        </RowGroup>
+        )}
+      </RowGroup>
+      {isSheetVisible && (
+        <SubmissionStatusSheet
+          submission={submission}
+          onChangeStatus={changeStatus}
+          onClose={() => setIsSheetVisible(false)}
+        />
       )}
     </>
   );

@@ -4,22 +4,23 @@ import { StyleSheet } from "react-native";
 import { AppText, Avatar, Column, ListRow, Notice, Row, RowGroup } from "../../../components";
 import { formatJobRoute } from "../../requirements";
 import { RecordStatusBadge } from "../../sync";
-import { SUBMISSION_STATUSES } from "../lib/submissionStatuses";
 
 export function SubmissionSummary({ submission }) {
   const navigation = useNavigation();
-  const { candidateId, candidateName, duplicateOfId, status } = submission;
+  const { candidateId, candidateName, duplicateOfId } = submission;
   const openOriginal = () => navigation.push("SubmissionDetail", { submissionId: duplicateOfId });
   return (
     <>
       <RowGroup>
-        <Row style={styles.job}>
-          <Column gap="none" isFlexible>
-            <AppText variant="title">{submission.jobTitle}</AppText>
-            <AppText color="muted">{formatJobRoute(submission)}</AppText>
-          </Column>
-          {status && <RecordStatusBadge record={submission} status={SUBMISSION_STATUSES[status]} />}
-        </Row>
+        <Column gap="xs" style={styles.job}>
+          <Row canWrap gap="sm" justify="space-between">
+            <AppText variant="title" style={styles.title}>
+              {submission.jobTitle}
+            </AppText>
+            {submission.syncState && <RecordStatusBadge record={submission} />}
+          </Row>
+          <AppText color="muted">{formatJobRoute(submission)}</AppText>
+        </Column>
         <ListRow
           leading={<Avatar name={candidateName} />}
           title={candidateName}
@@ -41,4 +42,5 @@ export function SubmissionSummary({ submission }) {
 
 const styles = StyleSheet.create({
   job: { padding: 14 },
+  title: { flexShrink: 1 },
 });
