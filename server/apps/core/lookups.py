@@ -4,7 +4,7 @@ from django.db.models import Lookup
 
 
 class EqualsAny(Lookup):
-    """`lhs = ANY(rhs)` for an array `rhs`. Unlike "IN (subquery)", it uses an index inside an OR."""
+    """`lhs = ANY(array)`. Unlike "IN (subquery)", it uses an index inside an OR."""
 
     def as_sql(self, compiler: Any, connection: Any) -> tuple[str, list[Any]]:
         lhs_sql, lhs_params = self.process_lhs(compiler, connection)

@@ -15,7 +15,7 @@ def validate_placement_dates(start_date: date | None, end_date: date | None) -> 
 
 
 def build_placement(submission: Submission, fields: dict[str, Any]) -> Placement:
-    """Return an unsaved placement. `fields` holds start_date, and may hold end_date or created_at."""
+    """Return an unsaved placement. `fields` may hold start_date, end_date and created_at."""
     return Placement(
         company_id=submission.company_id,
         user_id=submission.user_id,

@@ -1,5 +1,4 @@
-import { useRecyclingState } from "@shopify/flash-list";
-import { useEffect, useRef } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -46,11 +45,7 @@ function SwipeAction({ status, onPress }) {
 export function SubmissionRow({ submission, onPress, onChangeStatus, onOpenStatuses, onFollowUp }) {
   const canEdit = canEditSubmission(submission, useCurrentUser());
   const swipeableRef = useRef(null);
-  // The list reuses this component for other rows, which must start closed.
-  const [isRevealed, setIsRevealed] = useRecyclingState(false, [submission.id]);
-  useEffect(() => {
-    swipeableRef.current.reset();
-  }, [submission.id]);
+  const [isRevealed, setIsRevealed] = useState(false);
 
   function selectStatus(status) {
     swipeableRef.current.close();
