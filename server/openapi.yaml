@@ -4335,16 +4335,10 @@ components:
           type: string
           format: uuid
           nullable: true
-        timeZone:
-          type: string
-          maxLength: 64
         workDate:
           type: string
           format: date
         workdayEndsAt:
-          type: string
-          format: date-time
-        checkInAt:
           type: string
           format: date-time
         checkInLat:
@@ -4355,10 +4349,6 @@ components:
           type: number
           format: double
           nullable: true
-        checkOutAt:
-          type: string
-          format: date-time
-          nullable: true
         checkOutLat:
           type: number
           format: double
@@ -4366,6 +4356,16 @@ components:
         checkOutLng:
           type: number
           format: double
+          nullable: true
+        timeZone:
+          type: string
+          maxLength: 64
+        checkInAt:
+          type: string
+          format: date-time
+        checkOutAt:
+          type: string
+          format: date-time
           nullable: true
         checkOutDistanceM:
           type: integer
@@ -4456,7 +4456,7 @@ components:
           x-spec-enum-id: 169a71942469e794
         attendance:
           allOf:
-          - $ref: '#/components/schemas/Attendance'
+          - $ref: '#/components/schemas/AttendanceTimes'
           nullable: true
         leave:
           allOf:
@@ -4471,6 +4471,49 @@ components:
       - holidayName
       - leave
       - status
+    AttendanceTimes:
+      type: object
+      description: The ModelSerializer counterpart of ApiSerializer.
+      properties:
+        timeZone:
+          type: string
+          maxLength: 64
+        checkInAt:
+          type: string
+          format: date-time
+        checkOutAt:
+          type: string
+          format: date-time
+          nullable: true
+        checkOutDistanceM:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+          nullable: true
+        isCheckOutOutsideRadius:
+          type: boolean
+        isLate:
+          type: boolean
+        isCorrected:
+          type: boolean
+        isRemote:
+          type: boolean
+        status:
+          enum:
+          - present
+          - late
+          - incomplete
+          type: string
+          x-spec-enum-id: 3ca773d01c045523
+        workedMinutes:
+          type: integer
+          nullable: true
+      required:
+      - checkInAt
+      - isLate
+      - status
+      - timeZone
+      - workedMinutes
     AttendanceToday:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -6395,8 +6438,8 @@ components:
           items:
             $ref: '#/components/schemas/LeaveOverlap'
           readOnly: true
-          description: Colleagues' leave on these dates. Filled in an admin's pending
-            queue only.
+          description: Up to 6 colleagues' requests on these dates, in an admin's
+            pending queue only.
       required:
       - companyId
       - createdAt

@@ -80,6 +80,7 @@ class DayResolver:
         self.current_workdays = find_current_workdays(users, self.now)
 
         rows = Attendance.objects.filter(user_id__in=user_ids, work_date__range=date_range)
+        rows = rows.defer("company", "office", "created_at")
         self.rows = {(row.user_id, row.work_date): row for row in rows}
 
         leave_requests = LeaveRequest.objects.filter_approved().filter(user_id__in=user_ids)

@@ -12,6 +12,7 @@ from apps.companies.models import Office
 from apps.core.models import MAX_TEXT_LENGTH, CompanyModel
 
 MAX_COMMENT_LENGTH = 500
+MAX_OVERLAP_COUNT = 6
 
 
 class Holiday(CompanyModel):
@@ -94,7 +95,7 @@ class LeaveQuerySet(UserRowQuerySet):
                 )
             )
         )
-        return self.annotate(overlaps=ArraySubquery(overlaps))
+        return self.annotate(overlaps=ArraySubquery(overlaps[:MAX_OVERLAP_COUNT]))
 
 
 class LeaveRequest(ReviewedRequest):

@@ -56,7 +56,7 @@ class LeaveSerializer(ReviewedRequestSerializer[LeaveRequest]):
         many=True,
         read_only=True,
         default=list,
-        help_text="Colleagues' leave on these dates. Filled in an admin's pending queue only.",
+        help_text="Up to 6 colleagues' requests on these dates, in an admin's pending queue only.",
     )
 
     class Meta:

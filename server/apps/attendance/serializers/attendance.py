@@ -17,29 +17,16 @@ class AttendanceQuerySerializer(ApiSerializer):
     user_id = serializers.UUIDField(required=False, help_text="Admins only. Default: the caller.")
 
 
-class AttendanceSerializer(ApiModelSerializer[Attendance]):
-    company_id = serializers.UUIDField()
-    user_id = serializers.UUIDField()
-    office_id = serializers.UUIDField(allow_null=True)
+class AttendanceTimesSerializer(ApiModelSerializer[Attendance]):
     status = serializers.ChoiceField(AttendanceStatus.choices)
     worked_minutes = serializers.IntegerField(allow_null=True)
 
     class Meta:
         model = Attendance
         fields = [
-            "id",
-            "company_id",
-            "user_id",
-            "office_id",
             "time_zone",
-            "work_date",
-            "workday_ends_at",
             "check_in_at",
-            "check_in_lat",
-            "check_in_lng",
             "check_out_at",
-            "check_out_lat",
-            "check_out_lng",
             "check_out_distance_m",
             "is_check_out_outside_radius",
             "is_late",
@@ -47,4 +34,25 @@ class AttendanceSerializer(ApiModelSerializer[Attendance]):
             "is_remote",
             "status",
             "worked_minutes",
+        ]
+
+
+class AttendanceSerializer(AttendanceTimesSerializer):
+    company_id = serializers.UUIDField()
+    user_id = serializers.UUIDField()
+    office_id = serializers.UUIDField(allow_null=True)
+
+    class Meta(AttendanceTimesSerializer.Meta):
+        fields = [
+            "id",
+            "company_id",
+            "user_id",
+            "office_id",
+            "work_date",
+            "workday_ends_at",
+            "check_in_lat",
+            "check_in_lng",
+            "check_out_lat",
+            "check_out_lng",
+            *AttendanceTimesSerializer.Meta.fields,
         ]

@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from apps.accounts.models import Role
 from apps.attendance.days import DayStatus
-from apps.attendance.serializers.attendance import AttendanceSerializer
+from apps.attendance.serializers.attendance import AttendanceTimesSerializer
 from apps.attendance.serializers.fields import MonthField
 from apps.core.fields import BoundedDateField
 from apps.core.models import MAX_TEXT_LENGTH
@@ -18,7 +18,7 @@ class DayLeaveSerializer(ApiSerializer):
 class AttendanceDaySerializer(ApiSerializer):
     date = serializers.DateField()
     status = serializers.ChoiceField(DayStatus.choices)
-    attendance = AttendanceSerializer(allow_null=True)
+    attendance = AttendanceTimesSerializer(allow_null=True)
     leave = DayLeaveSerializer(allow_null=True)
     holiday_name = serializers.CharField(allow_null=True)
 

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { MIN_TOUCH_SIZE, spacing } from "../../../assets/theme";
 import { Badge, Button, Card, ListRow } from "../../../components";
@@ -9,6 +9,8 @@ import { useWorkday } from "../hooks/useWorkday";
 import { DAY_STATUSES, formatDuration, formatOfficeTime } from "../lib/attendanceLabels";
 import { formatCheckInHint, getWorkedMinutes } from "../lib/currentWorkday";
 import { RefusalSheet } from "./RefusalSheet";
+
+const MIN_WIDTH_WITH_ICON = 360;
 
 function describeWorkday({ today, attendance, now }, office) {
   if (!attendance) {
@@ -51,14 +53,16 @@ function WorkdayAction({ workday }) {
 export function AttendanceHomeCard({ home }) {
   const navigation = useNavigation();
   const { office } = useCurrentUser();
+  const { width, fontScale } = useWindowDimensions();
   const workday = useWorkday(home.attendanceToday);
   if (!home.attendanceToday) return null;
 
-  const { subtitle, ...rowProps } = describeWorkday(workday, office);
+  const { icon, subtitle, ...rowProps } = describeWorkday(workday, office);
   return (
     <Card style={styles.card}>
       <ListRow
         {...rowProps}
+        icon={width / fontScale >= MIN_WIDTH_WITH_ICON ? icon : undefined}
         subtitle={workday.isLocating ? "Finding your location…" : subtitle}
         trailing={false}
         onPress={() => navigation.navigate("Attendance")}

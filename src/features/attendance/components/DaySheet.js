@@ -12,8 +12,9 @@ import {
 
 function listDetails(attendance) {
   const { checkInAt, checkOutAt, timeZone, isCheckOutOutsideRadius } = attendance;
+  const isLateAndIncomplete = attendance.isLate && attendance.status === "incomplete";
   const valuesByLabel = {
-    "Check-in": formatOfficeTime(checkInAt, timeZone) + (attendance.isLate ? " · late" : ""),
+    "Check-in": formatOfficeTime(checkInAt, timeZone) + (isLateAndIncomplete ? " · late" : ""),
     "Check-out": checkOutAt ? formatOfficeTime(checkOutAt, timeZone) : "None",
     Worked: checkOutAt && formatDuration(attendance.workedMinutes),
     "Checked out from":

@@ -1,7 +1,8 @@
 import { formatCount, joinParts } from "../../../helpers/format";
 import { formatDateRange } from "../../../helpers/time";
 
-const MAX_OVERLAP_LINE_COUNT = 4;
+// One less than the server sends, so that a further entry means that there are more.
+const MAX_OVERLAP_LINE_COUNT = 5;
 
 export const LEAVE_TYPES = {
   casual: { label: "Casual", title: "Casual leave", icon: "cafe", tone: "accent" },
@@ -25,9 +26,8 @@ function formatOverlap({ userName, status, startDate, endDate }) {
   return `${userName} ${verb} ${formatDateRange(startDate, endDate)}`;
 }
 
-/** One line for each of the first colleagues in `overlaps`, and a count of the others. */
+/** One line for each of the first colleagues in `overlaps`. */
 export function formatOverlaps(overlaps) {
   const lines = overlaps.slice(0, MAX_OVERLAP_LINE_COUNT).map(formatOverlap);
-  const hiddenCount = overlaps.length - lines.length;
-  return (hiddenCount > 0 ? [...lines, `and ${hiddenCount} more`] : lines).join("\n");
+  return (overlaps.length > lines.length ? [...lines, "See Everyone for more"] : lines).join("\n");
 }

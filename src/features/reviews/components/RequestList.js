@@ -15,6 +15,8 @@ import { usePendingCount, useRequestList } from "../hooks/useRequestQueries";
 import { CancelButton, ReviewActions } from "./RequestActions";
 import { RequestCard } from "./RequestCard";
 
+// Keeps Approve and Reject, which are under the comment input, above the keyboard.
+const BUTTON_ROW_CLEARANCE = 84;
 const EMPTY_QUEUE = (
   <EmptyState
     icon="checkmark-done"
@@ -42,7 +44,7 @@ export function RequestList({ resource, describeRequest, ownHeader, emptyState }
   const user = useCurrentUser();
   const isAdmin = user.role === "admin";
   const [tab, setTab] = useState(isAdmin ? "pending" : "mine");
-  // The list recycles its rows, so a row cannot hold its own draft.
+  // The list unmounts distant rows, so a row cannot hold its own draft.
   const [commentsById, setCommentsById] = useState({});
   const filters = { pending: { status: "pending" }, everyone: {}, mine: { userId: user.id } }[tab];
   const query = useRequestList(resource, filters);
@@ -52,7 +54,6 @@ export function RequestList({ resource, describeRequest, ownHeader, emptyState }
     if (status === "pending" && tab !== "mine") {
       return (
         <ReviewActions
-          key={id}
           resource={resource}
           request={request}
           comment={commentsById[id] ?? ""}
@@ -62,9 +63,7 @@ export function RequestList({ resource, describeRequest, ownHeader, emptyState }
     }
     const canCancelApproved = isAdmin && resource.canAdminCancelApproved;
     if (status === "pending" || (status === "approved" && canCancelApproved)) {
-      return (
-        <CancelButton key={id} resource={resource} request={request} isOwn={userId === user.id} />
-      );
+      return <CancelButton resource={resource} request={request} isOwn={userId === user.id} />;
     }
     return null;
   }
@@ -98,7 +97,9 @@ export function RequestList({ resource, describeRequest, ownHeader, emptyState }
       query={query}
       header={header}
       renderRow={renderRow}
-      renderScrollComponent={KeyboardAwareScrollView}
+      renderScrollComponent={(scrollProps) => (
+        <KeyboardAwareScrollView bottomOffset={BUTTON_ROW_CLEARANCE} {...scrollProps} />
+      )}
       emptyState={tab === "pending" ? EMPTY_QUEUE : emptyState}
     />
   );
