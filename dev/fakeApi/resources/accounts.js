@@ -47,5 +47,6 @@ export const routes = {
   "GET /admin/offices": () => ({ data: { results: [], next: null } }),
   "GET /admin/company": ({ user }) => ({ data: user.company }),
   "PATCH /admin/company": ({ body, user }) => ({ data: Object.assign(user.company, body) }),
+  "POST /me/password": () => ({ status: 204 }),
   "POST /diagnostics": () => ({ status: 204 }),
 };

@@ -77,6 +77,20 @@ describe("Invite a user", () => {
 });
 
 describe("Profile", () => {
+  it("sends the current and the new password", async () => {
+    const passwords = { currentPassword: crypto.randomUUID(), password: crypto.randomUUID() };
+    const app = createTestApp();
+    await app.signIn();
+    await app.openScreen("ChangePassword");
+    await fillField("Current password", passwords.currentPassword);
+    await fillField("New password", passwords.password);
+
+    await pressControl("Save password");
+
+    await screen.findByText("Password changed");
+    expect(app.api.listRequests("POST /me/password")[0].body).toEqual(passwords);
+  });
+
   it("keeps the appearance after a restart", async () => {
     const app = createTestApp();
     await app.signIn();

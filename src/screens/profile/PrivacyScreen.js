@@ -17,7 +17,7 @@ const COLLECTED_DATA = [
     icon: "location",
     tone: "success",
     title: "Location",
-    text: "Read only when you tap Check in or Check out, or when an admin places an office. It shows your distance from the office. It is never read in the background.",
+    text: "Read only when you tap Check in or Check out, or when an admin places an office. It is saved with your attendance, to show that you were at the office. It is never read in the background.",
   },
   {
     icon: "person",

@@ -5,6 +5,7 @@ import {
   Card,
   Column,
   DetailRow,
+  IconButton,
   ListRow,
   Row,
   RowGroup,
@@ -48,8 +49,17 @@ export function ProfileScreen({ navigation }) {
   const user = useCurrentUser();
   const { system } = useServices();
   const confirmSignOut = useSignOut();
+  const openUserForm = () => navigation.navigate("UserForm", { userId: user.id });
   return (
-    <Screen title="Profile" subtitle={user.company.name}>
+    <Screen
+      title="Profile"
+      subtitle={user.company.name}
+      action={
+        user.role === "admin" && (
+          <IconButton icon="create-outline" label="Edit profile" onPress={openUserForm} />
+        )
+      }
+    >
       <ScrollContent>
         <AccountSummary user={user} />
         <SectionHeader title="Appearance" />

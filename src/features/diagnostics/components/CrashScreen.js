@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { useTheme } from "../../../assets/theme";
-import { EmptyState, ScrollContent, TextButton } from "../../../components";
+import { AppText, Button, Column, EmptyState, ScrollContent } from "../../../components";
 
 export function CrashScreen({ onRetry }) {
   const { colors } = useTheme();
@@ -23,7 +23,12 @@ export function CrashScreen({ onRetry }) {
           message="Everything you saved is safe, including work that hasn't synced yet."
           action={{ label: "Try again", icon: "refresh", onPress: onRetry }}
         />
-        <TextButton label="Reload data from the server" onPress={retryWithEmptyCache} />
+        <Column gap="sm" style={styles.footer}>
+          <AppText variant="secondary" align="center">
+            If this keeps happening, load your lists again. You need a connection for that.
+          </AppText>
+          <Button label="Reload data" variant="tonal" onPress={retryWithEmptyCache} />
+        </Column>
       </ScrollContent>
     </SafeAreaView>
   );
@@ -31,4 +36,5 @@ export function CrashScreen({ onRetry }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  footer: { marginTop: "auto" },
 });

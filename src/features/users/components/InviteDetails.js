@@ -1,4 +1,4 @@
-import { DetailRow, Notice, RowGroup } from "../../../components";
+import { ListRow, Notice, RowGroup } from "../../../components";
 import { CodeCard } from "../../company";
 import { useCurrentUser } from "../../session";
 
@@ -22,8 +22,8 @@ export function InviteDetails({ invitedUser }) {
         shareMessage={formatInviteMessage(company, invitedUser)}
       />
       <RowGroup>
-        <DetailRow label="Emailed to" value={invitedUser.email} />
-        <DetailRow label="Company code" value={company.code} />
+        <ListRow icon="mail" tone="success" title="Email on its way" subtitle={invitedUser.email} />
+        <ListRow icon="key" tone="accent" title={company.code} subtitle="Company code" />
       </RowGroup>
       <Notice
         title="You won't see this code again"
