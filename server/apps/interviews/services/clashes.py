@@ -38,9 +38,9 @@ def find_clashes(actor: User, draft: dict[str, Any]) -> dict[str, Any]:
         raise CandidateUnavailableError
     starts_at = draft["starts_at"]
     ends_at = starts_at + timedelta(minutes=draft["duration_minutes"])
-    interviews = Interview.objects.filter_overlapping(starts_at, ends_at).exclude(
-        pk=draft.get("id")
-    )
+    interviews = Interview.objects.filter_overlapping(starts_at, ends_at)
+    if "id" in draft:
+        interviews = interviews.exclude(pk=draft["id"])
     candidate_interviews = interviews.filter(candidate_id=candidate_id).order_by("starts_at")
     support_user = draft.get("support_user")
     return {
