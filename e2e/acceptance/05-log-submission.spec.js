@@ -6,6 +6,10 @@ test("a logged submission updates the candidate, Home and Rankings", async ({ ap
   await app.signIn(company, "bench_sales");
   await expect(app.getControl(/^Submissions this week: 0 of 25/)).toBeVisible();
   await app.checkScreen("home/first-day");
+  await app.pressControl("Rankings", "tab");
+  await expect(app.getText("No activity this period")).toBeVisible();
+  await app.checkScreen("rankings/empty");
+  await app.pressControl("Home", "tab");
 
   await app.pressControl("Log submission");
   await app.pressControl(/Arjun Rao/);

@@ -2,13 +2,13 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
 
-import { useTheme } from "../../../assets/theme";
+import { spacing, useTheme } from "../../../assets/theme";
 import { AppText } from "../../../components";
 import { formatDateAs } from "../../../helpers/time";
 import { describeTrend, formatNumber } from "../lib/insightLabels";
 
 const PLOT_HEIGHT = 104;
-const CHART_HEIGHT = 148;
+const CHART_HEIGHT = 144;
 const LABEL_WIDTH = 48;
 const MIN_LABEL_SPACING = { day: 32, week: 38 };
 // The chart clips its content, so the outer labels need room beside the bars.
@@ -96,7 +96,7 @@ export function TrendChart({ trend, target, highlightIndex }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: CHART_HEIGHT },
+  frame: { height: CHART_HEIGHT, marginTop: spacing.sm },
   chart: { position: "absolute", inset: 0, pointerEvents: "none" },
   label: { width: LABEL_WIDTH, alignSelf: "center" },
   date: { fontSize: 11, fontWeight: "500" },

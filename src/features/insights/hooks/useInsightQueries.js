@@ -1,28 +1,24 @@
-import { useQuery } from "@tanstack/react-query";
-
-import { ACTIVITY_TOPICS } from "../../periods";
+import { useActivityQuery } from "../../periods";
 import { fetchBreakdown, fetchPersonInsights, fetchTeamInsights } from "../api/insightApi";
 
 export function useTeamInsights(parameters) {
-  return useQuery({
+  return useActivityQuery({
     queryKey: ["insights", "team", parameters],
     queryFn: () => fetchTeamInsights(parameters),
-    meta: { topics: ACTIVITY_TOPICS },
   });
 }
 
 export function usePersonInsights(userId, parameters) {
-  return useQuery({
+  return useActivityQuery({
     queryKey: ["insights", "person", userId, parameters],
     queryFn: () => fetchPersonInsights(userId, parameters),
-    meta: { topics: [...ACTIVITY_TOPICS, "attendance", "leave"] },
+    extraTopics: ["attendance", "leave"],
   });
 }
 
 export function useBreakdown(group, parameters) {
-  return useQuery({
+  return useActivityQuery({
     queryKey: ["insights", "breakdown", group, parameters],
     queryFn: () => fetchBreakdown({ ...parameters, group }),
-    meta: { topics: ACTIVITY_TOPICS },
   });
 }

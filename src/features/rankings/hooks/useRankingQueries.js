@@ -1,15 +1,12 @@
-import { useQuery } from "@tanstack/react-query";
-
 import { usePagedQuery } from "../../../api/usePagedQuery";
-import { ACTIVITY_TOPICS } from "../../periods";
+import { ACTIVITY_TOPICS, useActivityQuery } from "../../periods";
 import { fetchRankings, fetchScoreRecordPage } from "../api/rankingApi";
 
 /** `filters` is { period, date, role? }. */
 export function useRankings(filters) {
-  return useQuery({
+  return useActivityQuery({
     queryKey: ["rankings", "rows", filters],
     queryFn: () => fetchRankings(filters),
-    meta: { topics: ACTIVITY_TOPICS },
   });
 }
 

@@ -1,0 +1,17 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
+
+import { ACTIVITY_TOPICS } from "../lib/activityKinds";
+
+/**
+ * A query that refetches whenever the company's activity or one of `extraTopics` changes.
+ * A screen without focus defers the refetch until it is shown.
+ */
+export function useActivityQuery({ queryKey, queryFn, extraTopics = [] }) {
+  return useQuery({
+    queryKey,
+    queryFn,
+    subscribed: useIsFocused(),
+    meta: { topics: [...ACTIVITY_TOPICS, ...extraTopics] },
+  });
+}
