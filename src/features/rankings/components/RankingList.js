@@ -1,5 +1,4 @@
-import { FlashList } from "@shopify/flash-list";
-import { StyleSheet } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
 import { spacing } from "../../../assets/theme";
 import {
@@ -48,14 +47,13 @@ export function RankingList({ query, header, emptyState, getPressHandler }) {
   }
 
   return (
-    <FlashList
+    <FlatList
       data={rows}
       renderItem={renderItem}
       keyExtractor={(row) => row.userId}
       refreshControl={useRefreshControl(query.refetch)}
       contentContainerStyle={useContentPadding()}
-      // When enabled, the viewport follows a row that changes rank.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={7}
       ListHeaderComponent={
         <Column style={styles.header}>
           {header}

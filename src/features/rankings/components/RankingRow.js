@@ -27,7 +27,7 @@ export function RankingRow({ row, isOwn, isFirst, isLast, onPress }) {
     borderColor: colors.border,
   };
   return (
-    <Animated.View {...useRankTransition(row)}>
+    <Animated.View {...useRankTransition(row.rank)}>
       <Touchable
         accessible
         role={onPress ? "button" : "group"}

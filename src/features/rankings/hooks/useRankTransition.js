@@ -10,25 +10,20 @@ import {
 const DURATION_MS = 450;
 
 /** Returns the props of an Animated.View that slides a row from its former rank to `rank`. */
-export function useRankTransition({ userId, rank }) {
+export function useRankTransition(rank) {
   const isMotionReduced = useReducedMotion();
-  const previousRowRef = useRef({ userId, rank });
+  const previousRankRef = useRef(rank);
   const heightRef = useRef(0);
   const offset = useSharedValue(0);
 
   useLayoutEffect(() => {
-    const previousRow = previousRowRef.current;
-    previousRowRef.current = { userId, rank };
-    // A different userId means that the list recycled the view, not that a rank changed.
-    if (isMotionReduced || previousRow.userId !== userId || previousRow.rank === rank) {
-      offset.set(0);
-      return;
-    }
-    const distance = (previousRow.rank - rank) * heightRef.current;
+    const distance = (previousRankRef.current - rank) * heightRef.current;
+    previousRankRef.current = rank;
+    if (isMotionReduced || distance === 0) return;
     offset.set(
       withSequence(withTiming(distance, { duration: 0 }), withTiming(0, { duration: DURATION_MS })),
     );
-  }, [isMotionReduced, offset, rank, userId]);
+  }, [isMotionReduced, offset, rank]);
 
   return {
     style: useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] })),
