@@ -23,3 +23,19 @@ test("a batch assignment reaches the recruiter as one notification", async ({ ap
   await app.pressControl(/Dana Whitfield assigned 2 candidates to you/);
   await expect(app.page.getByRole("button", { name: /By Dana Whitfield/ })).toHaveCount(2);
 });
+
+test("a candidate deleted after being selected is deselected", async ({ app, company }) => {
+  const adminClient = await createApiClient(company, "admin");
+  const keptCandidate = await adminClient.createCandidate({ fullName: "Wei Chen" });
+  const deletedCandidate = await adminClient.createCandidate({ fullName: "Nadia Saleh" });
+  await app.signIn(company, "admin");
+  await app.openScreen("AssignmentForm", { candidateIds: [keptCandidate.id, deletedCandidate.id] });
+  await app.selectOption("Assign to", /Tom Becker/);
+  await adminClient.sendRequest("DELETE", `/candidates/${deletedCandidate.id}`);
+
+  await app.pressControl("Assign 2 candidates");
+
+  await expect(app.getText(/Some of these candidates were deleted/)).toBeVisible();
+  await expect(app.getControl("Remove Wei Chen")).toBeVisible();
+  await expect(app.getControl("Assign 1 candidate")).toBeVisible();
+});

@@ -36,7 +36,7 @@ export function AssignmentsScreen({ navigation, route }) {
   return (
     <Screen
       title="Assignments"
-      subtitle={isAdmin ? "Who was given which candidate" : "Candidates assigned to you"}
+      subtitle={isAdmin ? "Across your company" : "Candidates assigned to you"}
       action={openForm && <AddButton label="New assignment" onPress={openForm} />}
     >
       <PagedList

@@ -71,7 +71,7 @@ export function FeedbackScreen({ navigation, route }) {
   return (
     <Screen
       title="Feedback"
-      subtitle={isAdmin ? "Everything your admins sent" : "From your admins"}
+      subtitle={isAdmin ? "Across your company" : "From your admins"}
       action={openForm && <AddButton label="New feedback" onPress={openForm} />}
     >
       <PagedList

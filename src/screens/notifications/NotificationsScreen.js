@@ -17,7 +17,7 @@ import {
   useUnreadSummary,
 } from "../../features/notifications";
 import { PushPermissionNotice } from "../../features/push";
-import { formatDayHeading, getDateString } from "../../helpers/time";
+import { formatDayHeading, formatTime, getDateString } from "../../helpers/time";
 
 function MarkAllReadButton() {
   const toast = useToast();
@@ -87,7 +87,7 @@ export function NotificationsScreen({ route }) {
         getSectionTitle={({ createdAt }) => formatDayHeading(getDateString(createdAt))}
         renderRow={(notification) => (
           <RowGroup>
-            <NotificationRow notification={notification} />
+            <NotificationRow notification={notification} formatCreatedAt={formatTime} />
           </RowGroup>
         )}
         emptyState={<InboxEmptyState filters={filters} onClear={clearFilters} />}

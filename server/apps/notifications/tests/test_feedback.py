@@ -5,6 +5,7 @@ import pytest
 from apps.candidates.tests.factories import CandidateFactory
 from apps.interviews.tests.factories import InterviewFactory
 from apps.notifications.tests.factories import FeedbackFactory
+from apps.requirements.tests.factories import RequirementFactory
 from apps.submissions.tests.factories import SubmissionFactory
 from tests.clients import create_client
 from tests.rows import update_row
@@ -91,6 +92,14 @@ def test_target_is_labelled_with_candidate_and_client(
     response = post_feedback(admin_client, recruiter, targetType=target_type, targetId=target.id)
 
     assert response.json()["targetLabel"] == "Arjun Rao · Halden Bank"
+
+
+def test_requirement_target_is_labelled_with_job_and_client(admin_client, recruiter):
+    target = RequirementFactory(created_by=recruiter, job_title="Java Lead", client="Averon Air")
+
+    response = post_feedback(admin_client, recruiter, targetType="requirement", targetId=target.id)
+
+    assert response.json()["targetLabel"] == "Java Lead · Averon Air"
 
 
 def test_target_hidden_from_the_recipient_is_refused(admin_client, recruiter, tech_recruiter):

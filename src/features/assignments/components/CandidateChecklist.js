@@ -1,13 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 
 import {
+  AppText,
   Badge,
+  Card,
+  Column,
   EmptyState,
   Icon,
-  ListRow,
   NoMatchState,
   PagedList,
-  RowGroup,
+  Row,
   SectionHeader,
   useFilters,
 } from "../../../components";
@@ -22,27 +24,30 @@ import { useColleague } from "../../colleagues";
 function CandidateCheckbox({ candidate, selection }) {
   const owner = useColleague(candidate.ownerId);
   const isChecked = selection.isSelected(candidate);
-  const summary = formatCandidateSummary(candidate);
+  const toggleCandidate = () =>
+    isChecked ? selection.removeIds([candidate.id]) : selection.addCandidates([candidate]);
   return (
-    <RowGroup>
-      <ListRow
-        role="checkbox"
-        aria-checked={isChecked}
-        leading={
-          <Icon
-            name={isChecked ? "checkmark-circle" : "ellipse-outline"}
-            size={26}
-            color={isChecked ? "accent" : "muted"}
-          />
-        }
-        title={candidate.fullName}
-        subtitle={owner ? `${summary}\nWith ${owner.fullName}` : summary}
-        trailing={<Badge {...CANDIDATE_STATUSES[candidate.status]} />}
-        onPress={() =>
-          isChecked ? selection.removeIds([candidate.id]) : selection.addCandidates([candidate])
-        }
-      />
-    </RowGroup>
+    <Card role="checkbox" aria-checked={isChecked} onPress={toggleCandidate}>
+      <Row>
+        <Icon
+          name={isChecked ? "checkmark-circle" : "ellipse-outline"}
+          size={26}
+          color={isChecked ? "accent" : "muted"}
+        />
+        <Column gap="none" isFlexible>
+          <Row gap="sm">
+            <Column isFlexible>
+              <AppText variant="strong" numberOfLines={2}>
+                {candidate.fullName}
+              </AppText>
+            </Column>
+            <Badge {...CANDIDATE_STATUSES[candidate.status]} />
+          </Row>
+          <AppText variant="secondary">{formatCandidateSummary(candidate)}</AppText>
+          {owner && <AppText variant="secondary">With {owner.fullName}</AppText>}
+        </Column>
+      </Row>
+    </Card>
   );
 }
 

@@ -51,7 +51,7 @@ function TargetList({ targetType, recipient, header, onSelect }) {
         <EmptyState
           icon="file-tray"
           title={`No ${label.toLowerCase()} yet`}
-          message="Choose another kind of record, or send your feedback without one."
+          message="You can send your feedback without a record."
         />
       }
     />
@@ -60,8 +60,15 @@ function TargetList({ targetType, recipient, header, onSelect }) {
 
 /** Picks one of the records of `recipient`. */
 export function TargetPicker({ recipient, onSelect, onClose }) {
-  const [targetType, setTargetType] = useState(
-    recipient.role === "support" ? "interview" : "submission",
+  // A Support Specialist owns no submissions or candidates.
+  const isSupport = recipient.role === "support";
+  const [targetType, setTargetType] = useState(isSupport ? "interview" : "submission");
+  const typeControl = (
+    <SegmentedControl
+      options={createOptions(SOURCES)}
+      value={targetType}
+      onChange={setTargetType}
+    />
   );
   return (
     <ModalScreen title="Choose a record" subtitle={recipient.fullName} onClose={onClose}>
@@ -69,13 +76,7 @@ export function TargetPicker({ recipient, onSelect, onClose }) {
         key={targetType}
         targetType={targetType}
         recipient={recipient}
-        header={
-          <SegmentedControl
-            options={createOptions(SOURCES)}
-            value={targetType}
-            onChange={setTargetType}
-          />
-        }
+        header={!isSupport && typeControl}
         onSelect={onSelect}
       />
     </ModalScreen>

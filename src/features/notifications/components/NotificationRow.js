@@ -7,7 +7,7 @@ import { useIsUnread } from "../hooks/useMarkRead";
 import { useOpenNotification } from "../hooks/useOpenNotification";
 import { NOTIFICATION_KINDS } from "../lib/notificationLabels";
 
-export function NotificationRow({ notification }) {
+export function NotificationRow({ notification, formatCreatedAt = formatAge }) {
   const { colors } = useTheme();
   const openNotification = useOpenNotification();
   const isUnread = useIsUnread(notification);
@@ -23,7 +23,7 @@ export function NotificationRow({ notification }) {
       subtitle={body}
       trailing={
         <Column gap="sm" style={styles.status}>
-          <AppText variant="secondary">{formatAge(createdAt)}</AppText>
+          <AppText variant="secondary">{formatCreatedAt(createdAt)}</AppText>
           {isUnread && <View style={[styles.dot, { backgroundColor: colors.primary }]} />}
         </Column>
       }

@@ -19,8 +19,8 @@ export function PushPermissionNotice() {
     <Notice
       tone="warning"
       icon="notifications-off"
-      title="Alerts are off on this phone"
-      message="Turn them on to get interview reminders."
+      title="Alerts are off"
+      message="You won't get interview reminders."
       action={{ label: "Settings", onPress: pushGateway.openSettings }}
     />
   );
