@@ -102,6 +102,8 @@ def load_rows(demo: DemoCompany) -> None:
             if not user.is_support:
                 add_assignment(demo, user, 1, age + timedelta(hours=2))
                 add_assignment(demo, user, 3, age + timedelta(days=9))
-    Notification.objects.filter_unread().filter(created_at__lt=demo.now - MAX_UNREAD_AGE).update(
+    # An admin's items are about pending requests, so they stay unread.
+    old_notifications = Notification.objects.filter(created_at__lt=demo.now - MAX_UNREAD_AGE)
+    old_notifications.exclude(user__role=Role.ADMIN).update(
         read_at=F("created_at") + timedelta(minutes=20)
     )
