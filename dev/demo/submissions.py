@@ -96,12 +96,12 @@ def link_requirements(demo: DemoCompany, user: User, submissions: list[Submissio
                 setattr(submission, field_name, getattr(requirement, field_name))
 
 
-def repeat_last_client(demo: DemoCompany, submissions: list[Submission]) -> None:
+def repeat_recent_client(demo: DemoCompany, submissions: list[Submission]) -> None:
     """Send the most-submitted candidate to one client twice."""
     [(candidate, _)] = Counter(row.candidate for row in submissions).most_common(1)
     client = demo.random.choice(MAJOR_CLIENTS)
     rows = [row for row in submissions if row.candidate == candidate and not row.requirement]
-    for row in rows[-2:]:
+    for row in rows[-4:-2]:
         row.client = client
 
 
@@ -160,7 +160,7 @@ def load_recruiter_rows(demo: DemoCompany, user: User) -> None:
     }
     submissions = build_history(demo, user, min_age_by_candidate)
     link_requirements(demo, user, submissions)
-    repeat_last_client(demo, submissions)
+    repeat_recent_client(demo, submissions)
 
     open_recent_submissions(demo, submissions, active_candidates)
 

@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.db.models import IntegerField
+from django.db.models import BooleanField, IntegerField
 from django.db.models.expressions import RawSQL
 
 from apps.accounts.models import User
@@ -8,6 +8,8 @@ from apps.candidates.models import Candidate, CandidateStatus
 from apps.requirements.models import Requirement
 
 MAX_MATCH_COUNT = 20
+# Cheaper than the count, which then runs only for the candidates that match.
+HAS_SHARED_SKILL_SQL = "lower(skills::text)::text[] && %s::text[]"
 SHARED_SKILL_COUNT_SQL = "SELECT count(*) FROM unnest(skills) AS tag WHERE lower(tag) = ANY(%s)"
 
 
@@ -18,9 +20,8 @@ def list_matches(user: User, requirement: Requirement) -> list[dict[str, Any]]:
     candidates = (
         Candidate.objects.filter_visible_rows(user)
         .exclude(status__in=[CandidateStatus.PLACED, CandidateStatus.INACTIVE])
-        .alias(shared_skill_count=shared_skill_count)
-        .filter(shared_skill_count__gt=0)
-        .order_by("-shared_skill_count", "full_name", "id")
+        .filter(RawSQL(HAS_SHARED_SKILL_SQL, [skill_keys], BooleanField()))
+        .order_by(shared_skill_count.desc(), "full_name", "id")
     )
     submitted_ids = set(
         requirement.submissions.exclude(status="withdrawn").values_list("candidate_id", flat=True)

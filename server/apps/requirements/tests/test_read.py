@@ -107,6 +107,14 @@ def test_unsuitable_candidate_is_not_a_match(recruiter, recruiter_client, fields
     assert list_matches(recruiter_client, requirement) == []
 
 
+@pytest.mark.parametrize("skill", ["C#", "Spring Boot", "NULL", 'A"{B},\\'])
+def test_skill_with_array_syntax_matches_as_text(recruiter, recruiter_client, skill):
+    requirement = RequirementFactory(created_by=recruiter, skills=[skill])
+    CandidateFactory(owner=recruiter, skills=[skill])
+
+    assert list_matches(recruiter_client, requirement)[0]["sharedSkills"] == [skill]
+
+
 def test_candidate_of_a_colleague_is_not_a_match(recruiter, tech_recruiter, recruiter_client):
     CandidateFactory(owner=tech_recruiter)
 
