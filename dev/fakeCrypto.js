@@ -1,7 +1,12 @@
 const IV_LENGTH = 12;
+const CHUNK_LENGTH = 8192;
 
 function encodeBase64(bytes) {
-  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""));
+  let binaryText = "";
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_LENGTH) {
+    binaryText += String.fromCharCode.apply(null, bytes.subarray(offset, offset + CHUNK_LENGTH));
+  }
+  return btoa(binaryText);
 }
 
 function decodeBase64(text) {

@@ -1,13 +1,13 @@
-import { candidateResource, useCandidateList } from "../features/candidates";
+import { candidateResource } from "../features/candidates";
 import { useColleagues } from "../features/colleagues";
 import { interviewResource } from "../features/interviews";
 import { useOpenRequirements } from "../features/requirements";
 import { submissionResource, useRecentJobs } from "../features/submissions";
-import { useRecordPrefetch } from "../features/sync";
+import { useListPrefetch, useRecordPrefetch } from "../features/sync";
 
 /** Keeps the data that the forms need cached, so that they work offline on first use. */
 export function OfflinePrefetch() {
-  useCandidateList({});
+  useListPrefetch(candidateResource);
   useColleagues();
   useRecentJobs();
   useOpenRequirements();

@@ -3,7 +3,7 @@ export { RecordStatusBadge } from "./components/RecordStatusBadge";
 export { RetryNotice } from "./components/RetryNotice";
 export { SyncBanner } from "./components/SyncBanner";
 export { SyncMenuBadge } from "./components/SyncMenuBadge";
-export { useRecordPrefetch } from "./hooks/useRecordPrefetch";
+export { useListPrefetch, useRecordPrefetch } from "./hooks/useRecordPrefetch";
 export { useRecord, useRecordList } from "./hooks/useRecords";
 export { useRecordWriter } from "./hooks/useRecordWriter";
 export { useSyncStatus } from "./hooks/useSyncStatus";

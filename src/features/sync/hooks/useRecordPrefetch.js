@@ -1,11 +1,16 @@
 import { focusManager, noop, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { createPagedQueryOptions } from "../../../api/usePagedQuery";
-import { getPrefetchKey } from "../lib/recordCache";
+import { createPagedQueryOptions, usePagedQuery } from "../../../api/usePagedQuery";
+import { getListKey, getPrefetchKey } from "../lib/recordCache";
 
 const MAX_AGE_MS = 15 * 60_000;
 const CHECK_INTERVAL_MS = 60_000;
+
+/** Keeps the unfiltered list of `resource` as current as if it were on screen. */
+export function useListPrefetch({ name, fetchPage }) {
+  usePagedQuery({ queryKey: getListKey(name), fetchPage });
+}
 
 /** Keeps the first `pageCount` pages of `resource` cached for offline lists, searches and details. */
 export function useRecordPrefetch({ name, fetchPage }, { pageCount }) {

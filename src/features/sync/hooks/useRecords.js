@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { useSelector } from "react-redux";
+import { shallowEqual, useSelector } from "react-redux";
 
 import { usePagedQuery } from "../../../api/usePagedQuery";
 import { selectQueuedWrites } from "../../../redux/writeQueueSlice";
@@ -90,7 +90,10 @@ export function useRecordList(resource, listFilters = {}, queryOptions = {}) {
  */
 export function useRecord(resource, id) {
   const queryClient = useQueryClient();
-  const writes = useSelector(selectQueuedWrites);
+  const writes = useSelector(
+    (state) => selectQueuedWrites(state).filter((write) => id && write.recordId === id),
+    shallowEqual,
+  );
   const isLocalOnly = hasQueuedCreate(writes, [id]);
 
   async function fetchRecord() {
@@ -113,9 +116,8 @@ export function useRecord(resource, id) {
   );
   const serverRecord = query.data ?? listedRecord;
   const record = useMemo(() => {
-    const recordWrites = writes.filter(({ recordId }) => recordId === id);
     const serverRecords = serverRecord ? [serverRecord] : [];
-    return buildQueuedRecords(recordWrites, resource.name, serverRecords)[0] ?? serverRecord;
+    return buildQueuedRecords(writes, resource.name, serverRecords)[0] ?? serverRecord;
   }, [id, resource, serverRecord, writes]);
 
   return { ...replaceQueryData(query, record), ...(isLocalOnly && { refetch() {} }) };
