@@ -24,13 +24,25 @@ export function connectQueryManagers(network) {
   };
 }
 
+/** Refetches the queries that match `predicate` (default: all) after a change on the server. */
+export async function invalidateChangedQueries(queryClient, predicate) {
+  // Invalidation joins a first load instead of restarting it, and its response may predate the change.
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: "fetching" })
+    .filter((query) => query.state.data === undefined);
+  await queryClient.invalidateQueries({ predicate });
+  await queryClient.invalidateQueries({
+    predicate: (query) => firstLoads.includes(query) && query.state.status === "success",
+  });
+}
+
 /**
  * Refetches the queries that depend on `topics`. A query depends on the first element of its key
  * and on each entry of its `meta.topics`.
  */
 export function invalidateTopics(queryClient, topics) {
-  return queryClient.invalidateQueries({
-    predicate: ({ queryKey, meta }) =>
-      [queryKey[0], ...(meta?.topics ?? [])].some((topic) => topics.includes(topic)),
-  });
+  return invalidateChangedQueries(queryClient, ({ queryKey, meta }) =>
+    [queryKey[0], ...(meta?.topics ?? [])].some((topic) => topics.includes(topic)),
+  );
 }

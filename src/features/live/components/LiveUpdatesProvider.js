@@ -2,7 +2,7 @@ import { focusManager, useQueryClient } from "@tanstack/react-query";
 import { createContext, useEffect, useState, useSyncExternalStore } from "react";
 
 import { openEventStream } from "../../../api/eventStream";
-import { invalidateTopics } from "../../../api/queryClient";
+import { invalidateChangedQueries, invalidateTopics } from "../../../api/queryClient";
 import { useIsOnline } from "../../../api/useIsOnline";
 import { useServices } from "../../../services";
 import { createTopicBatcher } from "../lib/topicBatcher";
@@ -26,7 +26,7 @@ export function LiveUpdatesProvider({ children }) {
     const closeStream = openEventStream(services, {
       onConnect() {
         setIsLive(true);
-        queryClient.invalidateQueries();
+        invalidateChangedQueries(queryClient);
       },
       onChange: batcher.addTopics,
       onDisconnect: () => setIsLive(false),

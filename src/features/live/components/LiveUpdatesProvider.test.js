@@ -36,9 +36,9 @@ function RankingsQuery({ queryFn }) {
   return null;
 }
 
-async function renderProvider(handleStreamRequest) {
+async function renderProvider(handleStreamRequest, handleRankingsRequest = async () => []) {
   const fetchStream = jest.fn(handleStreamRequest);
-  const fetchRankings = jest.fn(async () => []);
+  const fetchRankings = jest.fn(handleRankingsRequest);
   render(
     <ServicesContext value={{ apiUrl: "https://api.example.com", fetchStream }}>
       <QueryClientProvider client={createQueryClient()}>
@@ -82,6 +82,15 @@ it("refetches twice for a burst of ten events", async () => {
   await advanceTime(1000);
 
   expect(fetchRankings).toHaveBeenCalledTimes(2);
+});
+
+it("refetches a query whose first load started before the stream connected", async () => {
+  const respondSlowly = () => new Promise((resolve) => setTimeout(() => resolve([]), 1000));
+  const { fetchRankings } = await renderProvider(openStream, respondSlowly);
+
+  await advanceTime(3000);
+
+  expect(fetchRankings).toHaveBeenCalledTimes(1);
 });
 
 it("reconnects and refetches after the server closes the stream", async () => {

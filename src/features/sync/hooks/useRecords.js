@@ -118,7 +118,7 @@ export function useRecord(resource, id) {
   const record = useMemo(() => {
     const serverRecords = serverRecord ? [serverRecord] : [];
     return buildQueuedRecords(writes, resource.name, serverRecords)[0] ?? serverRecord;
-  }, [id, resource, serverRecord, writes]);
+  }, [resource, serverRecord, writes]);
 
   return { ...replaceQueryData(query, record), ...(isLocalOnly && { refetch() {} }) };
 }
