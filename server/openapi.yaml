@@ -2141,7 +2141,7 @@ paths:
   /health:
     get:
       operationId: health_retrieve
-      description: Responds 200 when the process can open a database transaction.
+      description: Responds 200 when the process can query PostgreSQL, and 503 otherwise.
       tags:
       - health
       security:

@@ -1,15 +1,21 @@
 """Settings are read from the environment. Every default is the production value."""
 
+import ssl
 from datetime import timedelta
 from pathlib import Path
 
 import environ
+from celery.schedules import crontab
+from django.core.exceptions import ImproperlyConfigured
 
 env = environ.Env()
 BASE_DIR = Path(__file__).resolve().parent.parent
 
 SECRET_KEY = env.str("SECRET_KEY")
 DEBUG = env.bool("DEBUG", default=False)
+# SECRET_KEY signs tokens with HS256, which requires a key of at least 256 bits.
+if len(SECRET_KEY) < 32 and not DEBUG:
+    raise ImproperlyConfigured("SECRET_KEY must have at least 32 characters")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", default=[])
 ALLOW_COMPANY_SIGNUP = env.bool("ALLOW_COMPANY_SIGNUP", default=False)
 
@@ -52,6 +58,8 @@ USE_I18N = False
 
 # Transport
 SECURE_SSL_REDIRECT = not DEBUG
+# A load balancer probes each process directly, over plain HTTP.
+SECURE_REDIRECT_EXEMPT = [r"^health$"]
 # The number of trusted reverse proxies. With 0, X-Forwarded-For is ignored.
 NUM_PROXIES = env.int("NUM_PROXIES", default=0)
 # The header that the proxy always overwrites with the client's scheme, such as X-Forwarded-Proto.
@@ -70,7 +78,12 @@ DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+    # Seconds that a request waits for a connection before it responds 503.
+    "timeout": 5,
+    # Bounds the pool's exponential backoff, which would otherwise outlast an outage by minutes.
+    "reconnect_timeout": 5,
 }
+DATABASES["default"]["OPTIONS"].setdefault("connect_timeout", 5)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 # Redis and Celery
@@ -82,13 +95,24 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "socket_connect_timeout": 1,
     "max_retries": 0,
 }
+if REDIS_URL.startswith("rediss://"):
+    # Unlike redis-py, Celery verifies no certificate by default.
+    CELERY_BROKER_USE_SSL = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
+# Workers log through LOGGING, whose formatter omits exception messages.
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+# Redis redelivers the prefetched tasks of a killed worker only after an hour.
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 
 CELERY_BEAT_SCHEDULE = {
     "delete-expired-credentials": {
         "task": "apps.accounts.tasks.delete_expired_credentials",
         "schedule": 3600,
+    },
+    "delete-expired-applied-writes": {
+        "task": "apps.companies.tasks.delete_expired_applied_writes",
+        "schedule": crontab(hour=7, minute=0),
     },
     "send-due-reminders": {"task": "apps.interviews.tasks.send_due_reminders", "schedule": 60},
     "delete-expired-imports": {
@@ -123,8 +147,6 @@ if bucket_name := env.str("S3_BUCKET", default=""):
 
 # Accounts
 AUTH_USER_MODEL = "accounts.User"
-# An email address is unique within a company, and sign-in does not use Django's auth backends.
-SILENCED_SYSTEM_CHECKS = ["auth.E003"]
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
 AUTH_PASSWORD_VALIDATORS = [
     {
@@ -167,10 +189,28 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
 }
 
+SILENCED_SYSTEM_CHECKS = [
+    # An email address is unique within a company, and sign-in does not use Django's auth backends.
+    "auth.E003",
+    # apps.core.response_headers sets X-Frame-Options.
+    "security.W002",
+    # CSRF requires a credential that browsers send automatically. The API uses only bearer tokens.
+    "security.W003",
+]
+
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "formatters": {
+        "redacting": {
+            "class": "apps.core.log_formatter.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    # Celery's DEBUG records contain task arguments, such as the text of a mail.
+    "handlers": {
+        "console": {"class": "logging.StreamHandler", "formatter": "redacting", "level": "INFO"}
+    },
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {"django": {"handlers": [], "level": "ERROR"}},
 }

@@ -1,25 +1,18 @@
-import httpx
 import pytest
 
-from config.asgi import application
-
-
-async def post_to_application(path, **request_options):
-    transport = httpx.ASGITransport(application)
-    async with httpx.AsyncClient(transport=transport, base_url="http://testserver") as client:
-        return await client.post(path, **request_options)
+from tests.clients import send_asgi_request
 
 
 @pytest.mark.anyio
 async def test_json_body_over_256_kb_is_refused():
-    response = await post_to_application("/auth/login", json={"email": "x" * 256 * 1024})
+    response = await send_asgi_request("POST", "/auth/login", json={"email": "x" * 256 * 1024})
 
     assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
 
 
 @pytest.mark.anyio
 async def test_oversized_upload_is_refused_with_the_limit():
-    response = await post_to_application("/imports", files={"file": b"x" * 12 * 1024 * 1024})
+    response = await send_asgi_request("POST", "/imports", files={"file": b"x" * 12 * 1024 * 1024})
 
     assert (response.status_code, response.json()["detail"]) == (413, "A file can be up to 10 MB.")
 
@@ -33,7 +26,7 @@ async def test_chunked_body_is_refused_once_it_passes_the_limit():
             sent_chunks.append(b" " * 100 * 1024)
             yield sent_chunks[-1]
 
-    response = await post_to_application("/auth/login", content=generate_chunks())
+    response = await send_asgi_request("POST", "/auth/login", content=generate_chunks())
 
     assert (response.status_code, len(sent_chunks)) == (413, 3)
 

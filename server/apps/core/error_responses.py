@@ -1,7 +1,9 @@
 """Renders every error as {code, detail, fields?, context?}."""
 
+import sys
 from typing import Any
 
+from django.db import InterfaceError, OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework.exceptions import APIException, ValidationError
 from rest_framework.response import Response
@@ -53,5 +55,10 @@ def render_not_found(request: HttpRequest, exception: Exception) -> JsonResponse
 
 
 def render_server_error(request: HttpRequest) -> JsonResponse:
+    # ATOMIC_REQUESTS connects and commits outside the view, beyond DRF's exception handler.
+    if isinstance(sys.exception(), OperationalError | InterfaceError):
+        detail = "Benchline is unavailable right now. Try again in a moment."
+        body = {"code": "service_unavailable", "detail": detail}
+        return JsonResponse(body, status=503, headers={"Retry-After": "5"})
     detail = "Something went wrong on our side. Try again."
     return JsonResponse({"code": "server_error", "detail": detail}, status=500)

@@ -1,3 +1,4 @@
+from django.db import connection
 from drf_spectacular.utils import extend_schema, inline_serializer
 from rest_framework import serializers
 from rest_framework.permissions import AllowAny
@@ -18,5 +19,7 @@ class PublicView(APIView):
 class HealthView(PublicView):
     @extend_schema(responses=inline_serializer("Health", {"status": serializers.CharField()}))
     def get(self, request: Request) -> Response:
-        """Responds 200 when the process can open a database transaction."""
+        """Responds 200 when the process can query PostgreSQL, and 503 otherwise."""
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT 1")
         return Response({"status": "ok"})

@@ -67,5 +67,5 @@ class EventStreamView(View):
         return StreamingHttpResponse(
             generate_events(stream),
             content_type="text/event-stream",
-            headers={"Cache-Control": "no-store", "X-Accel-Buffering": "no"},
+            headers={"X-Accel-Buffering": "no"},
         )

@@ -6,6 +6,7 @@ from typing import Any
 import httpx
 from django.conf import settings
 
+from apps.core.log_formatter import LoggableError
 from apps.notifications.models import Notification, NotificationKind, PushPlatform, PushToken
 
 TIMEOUT_SECONDS = 10
@@ -27,7 +28,7 @@ DEAD_TOKEN_ERRORS = (
 )
 
 
-class PushDeliveryError(Exception):
+class PushDeliveryError(LoggableError):
     """The push failed, and a later attempt may succeed."""
 
 
