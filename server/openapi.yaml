@@ -4061,10 +4061,10 @@ components:
           maxLength: 64
         lateThresholdTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
         workdayEndTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
         workingDays:
           type: array
           items:
@@ -4120,10 +4120,10 @@ components:
           maxLength: 64
         lateThresholdTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
         workdayEndTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
         workingDays:
           type: array
           items:
@@ -5105,12 +5105,12 @@ components:
           format: date
         checkInTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
           writeOnly: true
           nullable: true
         checkOutTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
           writeOnly: true
           nullable: true
       required:
@@ -6725,10 +6725,10 @@ components:
           maxLength: 64
         lateThresholdTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
         workdayEndTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
         workingDays:
           type: array
           items:
@@ -7055,10 +7055,10 @@ components:
           maxLength: 64
         lateThresholdTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
         workdayEndTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$
         workingDays:
           type: array
           items:

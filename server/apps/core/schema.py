@@ -1,5 +1,6 @@
 from typing import Any
 
+from drf_spectacular.extensions import OpenApiSerializerFieldExtension
 from drf_spectacular.openapi import AutoSchema
 from drf_spectacular.utils import inline_serializer
 from rest_framework import serializers
@@ -15,6 +16,17 @@ ERROR_SERIALIZER = inline_serializer(
         "context": serializers.DictField(required=False),
     },
 )
+
+
+class WallTimeFieldExtension(OpenApiSerializerFieldExtension):
+    """Replaces the default format "time", which requires a UTC offset."""
+
+    target_class = serializers.TimeField
+    match_subclasses = True
+
+    def map_serializer_field(self, auto_schema: Any, direction: Any) -> dict[str, Any]:
+        pattern = r"^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]{1,6})?)?$"
+        return {"type": "string", "pattern": pattern}
 
 
 class ErrorDocumentingSchema(AutoSchema):
