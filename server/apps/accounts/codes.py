@@ -42,7 +42,7 @@ def issue_code(user: User, purpose: CodePurpose) -> str:
 def consume_code(user: User, purpose: CodePurpose, code: str) -> bool:
     """Delete `code` and return True if it was valid. Only one of concurrent calls succeeds."""
     # Every writer locks the user before their codes, so that none can deadlock.
-    User.objects.select_for_update(no_key=True).filter(pk=user.pk).exists()
+    user.lock_and_reload()
     deleted_count, _ = user.one_time_codes.filter(
         purpose=purpose, code_hash=hash_code(code), expires_at__gt=timezone.now()
     ).delete()

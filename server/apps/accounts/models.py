@@ -60,6 +60,10 @@ class User(CompanyModel, AbstractBaseUser):
     def is_support(self) -> bool:
         return self.role == Role.SUPPORT
 
+    def lock_and_reload(self) -> None:
+        """Lock the row until the transaction ends, and read its current values."""
+        self.refresh_from_db(from_queryset=User.objects.select_for_update(no_key=True))
+
 
 class Session(CompanyModel):
     """One sign-in on one device. Deleting the row revokes all of its tokens.

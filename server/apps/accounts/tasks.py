@@ -20,7 +20,9 @@ def deliver_mail(recipient: str, subject: str, body: str) -> None:
 def send_password_reset_code(company_id: str, email: str) -> None:
     """Look `email` up in the worker, so that the request takes the same time for any address."""
     with open_company_transaction(company_id):
-        if user := User.objects.filter(email=email, active=True).first():
+        # The lock lets a concurrent email change or deactivation revoke the new code.
+        users = User.objects.select_for_update(no_key=True)
+        if user := users.filter(email=email, active=True).first():
             code = issue_code(user, CodePurpose.PASSWORD_RESET)
             enqueue_task(deliver_mail, *build_password_reset_mail(user, code))
 

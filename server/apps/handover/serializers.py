@@ -13,7 +13,7 @@ class UserUpdateSerializer(AdminUserSerializer):
         required=False,
         allow_null=True,
         write_only=True,
-        help_text="Takes over the open work that the user can no longer hold.",
+        help_text="Takes over work that the user can no longer hold. Null unassigns support work.",
     )
 
     class Meta(AdminUserSerializer.Meta):

@@ -5,7 +5,7 @@ from rest_framework.exceptions import ValidationError
 from apps.accounts.models import Role, User
 from apps.accounts.services.users import (
     filter_other_admins,
-    lock_user,
+    lock_company_and_user,
     update_user,
     validate_user_changes,
 )
@@ -27,20 +27,20 @@ def get_default_successor(actor: User, user: User) -> User | None:
     return actor if actor != user else filter_other_admins(user).earliest("created_at")
 
 
-def update_user_with_handover(
-    actor: User, user: User, changes: dict[str, Any], successor: User | None
-) -> None:
-    """Apply `changes`, and give `successor` the open work that `user` can no longer hold.
+def update_user_with_handover(actor: User, user: User, fields: dict[str, Any]) -> None:
+    """Apply `fields`, and give fields["successor"] the open work that `user` can no longer hold.
 
-    Without `successor`, a deactivated user keeps the work until an admin hands it over.
+    A successor of None unassigns support work. Otherwise, without a successor, a deactivated user
+    keeps the work until an admin hands it over.
     """
-    lock_user(user)
+    changes = {name: value for name, value in fields.items() if name != "successor"}
+    lock_company_and_user(user)
     validate_user_changes(user, changes)
-    will_be_active = changes.get("active", user.active)
     changes_work_kind = (changes.get("role", user.role) == Role.SUPPORT) != user.is_support
-    if successor and (changes_work_kind or not will_be_active):
-        validate_successor(user, successor)
-        transfer_open_work(actor, user, successor)
-    elif changes_work_kind:
-        transfer_open_work(actor, user, get_default_successor(actor, user))
+    if changes_work_kind or not changes.get("active", user.active):
+        if successor := fields.get("successor"):
+            validate_successor(user, successor)
+            transfer_open_work(actor, user, successor)
+        elif changes_work_kind or (user.is_support and "successor" in fields):
+            transfer_open_work(actor, user, get_default_successor(actor, user))
     update_user(actor, user, changes)

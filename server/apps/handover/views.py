@@ -18,9 +18,7 @@ class AdminUserViewSet(BaseAdminUserViewSet):
             data=request.data, partial=True, context=self.get_serializer_context()
         )
         serializer.is_valid(raise_exception=True)
-        changes = serializer.validated_data
-        successor = changes.pop("successor", None)
-        update_user_with_handover(self.user, user, changes, successor)
+        update_user_with_handover(self.user, user, serializer.validated_data)
         return Response(AdminUserSerializer(user).data)
 
     @extend_schema(responses=OpenWorkSerializer)

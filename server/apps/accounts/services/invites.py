@@ -49,7 +49,7 @@ def invite_user(company: Company, fields: dict[str, Any], inviter_name: str) -> 
 
 
 def resend_invite(user: User, inviter_name: str) -> None:
-    user.refresh_from_db(from_queryset=User.objects.select_for_update(no_key=True))
+    user.lock_and_reload()
     if not user.active or user.invited_at is None:
         raise InviteNotPendingError
     send_invite(user, inviter_name)

@@ -58,6 +58,8 @@ def reset_password(company_code: str, email: str, reset_code: str, password: str
 
 
 def change_password(session: Session, current_password: str, password: str) -> None:
+    # A reset may have committed since the request was authenticated, and must not be overwritten.
+    session.user.lock_and_reload()
     if not session.user.check_password(current_password):
         raise IncorrectPasswordError
     replace_password(session.user, password, kept_session=session)

@@ -11,10 +11,10 @@ from apps.core.after_commit import publish_change
 from apps.core.writes import save_changes
 
 
-def lock_user(user: User) -> None:
+def lock_company_and_user(user: User) -> None:
     """Lock the company and then `user`, and reload both."""
     company = lock_company(user.company_id)
-    user.refresh_from_db(from_queryset=User.objects.select_for_update(no_key=True))
+    user.lock_and_reload()
     user.company = company
 
 
@@ -45,7 +45,7 @@ def build_target_changes(user: User, changes: dict[str, Any]) -> dict[str, Any]:
 
 
 def update_user(actor: User, user: User, changes: dict[str, Any]) -> None:
-    """Apply `changes`. Call lock_user and validate_user_changes first."""
+    """Apply `changes`. Call lock_company_and_user and validate_user_changes first."""
     previous_login = (user.email, user.active)
     save_changes(user, {**changes, **build_target_changes(user, changes)})
     if (user.email, user.active) != previous_login:

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from apps.accounts.services.passwords import change_password
 from apps.accounts.tests.logins import (
     NEW_PASSWORD,
     PASSWORD,
@@ -11,6 +12,7 @@ from apps.accounts.tests.logins import (
     read_mailed_code,
 )
 from tests.clients import create_client
+from tests.concurrency import run_concurrently
 from tests.rows import update_row
 
 
@@ -70,6 +72,17 @@ def test_invite_code_is_not_a_reset_code(company, post_invite):
     assert get_refusal(response) == (400, "invalid_code")
 
 
+def test_reset_replaces_an_expired_invite(company, post_invite, time_machine):
+    post_invite()
+    time_machine.move_to(timezone.now() + timedelta(days=8))
+    post_account_request("forgot-password", company)
+    code = read_mailed_code("Reset code")
+
+    response = post_account_request("reset-password", company, resetCode=code, password=PASSWORD)
+
+    assert response.status_code == 200
+
+
 def test_reset_request_for_an_unknown_email_succeeds_without_mail(company, mailoutbox):
     response = post_account_request("forgot-password", company)
 
@@ -102,6 +115,18 @@ def test_change_revokes_a_pending_reset_code(user, reset_password):
     post_password_change(create_client(user))
 
     assert get_refusal(reset_password()) == (400, "invalid_code")
+
+
+def test_change_in_progress_does_not_overwrite_a_reset(user, reset_password, monkeypatch):
+    def reset_then_change_password(*args, **kwargs):
+        run_concurrently(reset_password)
+        change_password(*args, **kwargs)
+
+    monkeypatch.setattr("apps.accounts.views.passwords.change_password", reset_then_change_password)
+
+    response = post_password_change(create_client(user), password=PASSWORD)
+
+    assert response.status_code == 400
 
 
 def test_change_requires_the_current_password(user):

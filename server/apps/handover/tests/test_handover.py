@@ -129,6 +129,30 @@ def test_support_work_moves_to_another_specialist(company, recruiter, support, p
     assert reload_row(interview.candidate).support_user_id == successor.id
 
 
+def test_null_successor_unassigns_support_work(recruiter, support, patch_user):
+    interview = InterviewFactory(user=recruiter, support_user=support)
+
+    patch_user(support, active=False, successorId=None)
+
+    assert reload_row(interview).support_user_id is None
+
+
+def test_omitted_successor_keeps_support_work(recruiter, support, patch_user):
+    interview = InterviewFactory(user=recruiter, support_user=support)
+
+    patch_user(support, active=False)
+
+    assert reload_row(interview).support_user_id == support.id
+
+
+def test_null_successor_keeps_recruiting_work(recruiter, patch_user):
+    interview = InterviewFactory(user=recruiter)
+
+    patch_user(recruiter, active=False, successorId=None)
+
+    assert reload_row(interview).user_id == recruiter.id
+
+
 def test_deactivation_without_a_successor_moves_nothing(recruiter, patch_user):
     candidate = CandidateFactory(owner=recruiter)
 
