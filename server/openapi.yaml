@@ -7521,7 +7521,8 @@ components:
           format: uuid
           writeOnly: true
           nullable: true
-          description: Takes over the open work that the user can no longer hold.
+          description: Takes over work that the user can no longer hold. Null unassigns
+            support work.
     PendingCount:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`

@@ -5,7 +5,6 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from ipaddress import IPv6Address, IPv6Network
 
-from redis import RedisError
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
 
@@ -16,7 +15,6 @@ from apps.accounts.errors import (
     InvalidCredentialsError,
     TooManyAttemptsError,
 )
-from apps.core.redis_client import build_redis_key, get_redis_client
 from apps.core.throttling import increment_counter
 
 WINDOW_SECONDS = 15 * 60
@@ -48,44 +46,42 @@ def hash_identifiers(*identifiers: str) -> str:
     return hashlib.sha256("\n".join(identifiers).upper().casefold().encode()).hexdigest()
 
 
-def read_counters(names: list[str]) -> list[int]:
-    """Return the counts of increment_counter, or zeros when Redis is unreachable."""
-    pipeline = get_redis_client().pipeline()
-    for name in names:
-        pipeline.get(build_redis_key("counter", name))
-    try:
-        return [int(count or 0) for count in pipeline.execute()]
-    except RedisError:
-        return [0] * len(names)
+def limit_requests(counter_name: str, max_request_count: int) -> None:
+    if increment_counter(counter_name, WINDOW_SECONDS) > max_request_count:
+        raise TooManyAttemptsError(WINDOW_SECONDS)
+
+
+def build_failure_limits(scope: str, address: str, *account_identifiers: str) -> dict[str, int]:
+    """Return the limit of each counter, the narrowest first."""
+    limits = {}
+    if account_identifiers:
+        account_hash = hash_identifiers(*account_identifiers)
+        limits[f"{scope}:{account_hash}:{address}"] = MAX_FAILURES_PER_ACCOUNT_AND_ADDRESS
+        limits[f"{scope}:{account_hash}"] = MAX_FAILURES_PER_ACCOUNT
+    limits[f"{scope}:{address}"] = MAX_FAILURES_PER_ADDRESS
+    return limits
 
 
 @contextmanager
 def limit_failures(request: Request, scope: str, *account_identifiers: str) -> Iterator[None]:
     """Count each of COUNTED_ERRORS that the block raises, and refuse to run it past a limit.
 
-    `account_identifiers` are counted as submitted, whether or not the account exists.
+    `account_identifiers` are counted as submitted, whether or not the account exists. An attempt
+    is counted first and refunded unless it fails, so concurrent guesses cannot exceed a limit.
     """
-    address = get_client_address(request)
-    limits = {f"{scope}:{address}": MAX_FAILURES_PER_ADDRESS}
-    if account_identifiers:
-        account_hash = hash_identifiers(*account_identifiers)
-        limits[f"{scope}:{account_hash}"] = MAX_FAILURES_PER_ACCOUNT
-        limits[f"{scope}:{account_hash}:{address}"] = MAX_FAILURES_PER_ACCOUNT_AND_ADDRESS
-
-    counts = read_counters(list(limits))
-    if any(count >= limit for count, limit in zip(counts, limits.values(), strict=True)):
-        raise TooManyAttemptsError(WINDOW_SECONDS)
+    limits = build_failure_limits(scope, get_client_address(request), *account_identifiers)
+    counters_to_refund = []
     try:
+        for counter_name, limit in limits.items():
+            counters_to_refund.append(counter_name)
+            limit_requests(counter_name, limit)
         yield
     except COUNTED_ERRORS:
-        for name in limits:
-            increment_counter(name, WINDOW_SECONDS)
+        counters_to_refund.clear()
         raise
-
-
-def limit_requests(counter_name: str, max_request_count: int) -> None:
-    if increment_counter(counter_name, WINDOW_SECONDS) > max_request_count:
-        raise TooManyAttemptsError(WINDOW_SECONDS)
+    finally:
+        for counter_name in counters_to_refund:
+            increment_counter(counter_name, WINDOW_SECONDS, amount=-1)
 
 
 def limit_mail_requests(request: Request, recipient: str) -> None:

@@ -2,6 +2,7 @@ import logging
 from typing import Any
 
 from django.conf import settings
+from django.core.cache.backends.locmem import LocMemCache
 from redis import RedisError
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
@@ -10,18 +11,22 @@ from apps.core.redis_client import build_redis_key, get_redis_client
 
 logger = logging.getLogger(__name__)
 
+# While Redis is unreachable each process counts alone, so that an outage lifts no limit.
+local_counters = LocMemCache("counters", {"OPTIONS": {"MAX_ENTRIES": 100_000}})
 
-def increment_counter(name: str, window_seconds: int) -> int:
-    """Return the new count in the current window, or 0 when Redis is unreachable."""
+
+def increment_counter(name: str, window_seconds: int, amount: int = 1) -> int:
+    """Add `amount`, which may be negative, and return the count in the current window."""
     key = build_redis_key("counter", name)
     try:
         pipeline = get_redis_client().pipeline()
         pipeline.set(key, 0, ex=window_seconds, nx=True)
-        pipeline.incr(key)
+        pipeline.incr(key, amount)
         return pipeline.execute()[1]
     except RedisError as error:
-        logger.warning("REDIS_URL is unreachable; the request is not throttled: %s", error)
-        return 0
+        logger.warning("REDIS_URL is unreachable; counting in this process: %s", error)
+        local_counters.add(key, 0, window_seconds)
+        return local_counters.incr(key, amount)
 
 
 class UserRequestThrottle(BaseThrottle):

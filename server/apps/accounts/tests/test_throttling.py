@@ -1,10 +1,12 @@
 """The addresses here are only request metadata of Django's test client."""
 
 import pytest
+from redis import Redis
 
 from apps.accounts import throttling
 from apps.accounts.tests.logins import NEW_PASSWORD, PASSWORD, WRONG_CODE, post_account_request
 from tests.clients import create_client
+from tests.concurrency import run_concurrently
 
 
 @pytest.fixture
@@ -28,11 +30,40 @@ def address_limit_of_three(monkeypatch):
     monkeypatch.setattr(throttling, "MAX_FAILURES_PER_ADDRESS", 3)
 
 
+@pytest.fixture
+def unreachable_redis(monkeypatch, tmp_path):
+    client = Redis.from_url(f"unix://{tmp_path}/missing.sock")
+    monkeypatch.setattr("apps.core.throttling.get_redis_client", lambda: client)
+
+
 @pytest.mark.parametrize(("failure_count", "expected_status"), [(9, 200), (10, 429)])
 def test_ten_failures_block_sign_in(user, post_login, fail_logins, failure_count, expected_status):
     fail_logins(failure_count)
 
     assert post_login().status_code == expected_status
+
+
+@pytest.mark.parametrize(("failure_count", "expected_status"), [(9, 200), (10, 429)])
+def test_limit_holds_while_redis_is_unreachable(
+    user, post_login, fail_logins, unreachable_redis, failure_count, expected_status
+):
+    fail_logins(failure_count)
+
+    assert post_login().status_code == expected_status
+
+
+def test_concurrent_guesses_do_not_exceed_the_limit(user, post_login, fail_logins):
+    fail_logins(9)
+
+    responses = run_concurrently(*[lambda: post_login(password=NEW_PASSWORD)] * 4)
+
+    assert sorted(response.status_code for response in responses) == [401, 429, 429, 429]
+
+
+def test_blocked_attempts_are_not_counted(user, post_login, fail_logins):
+    fail_logins(50, address="192.0.2.1")
+
+    assert post_login().status_code == 200
 
 
 def test_unknown_account_is_blocked_like_a_known_one(post_login, fail_logins):
