@@ -6,7 +6,7 @@ from apps.accounts.validators import validate_record_owner, validate_support_use
 from apps.candidates.fields import SkillListField
 from apps.candidates.models import Candidate
 from apps.candidates.services.resumes import get_resume_format, validate_resume
-from apps.core.fields import VisibleRowField
+from apps.core.fields import UploadField, VisibleRowField
 from apps.core.serializers import ApiSerializer, SyncedModelSerializer
 
 FIELDS_HIDDEN_FROM_SUPPORT = ("rate", "rateTerms", "notes", "resume")
@@ -25,7 +25,7 @@ class ResumeSerializer(ApiSerializer):
 
 
 class ResumeUploadSerializer(ApiSerializer):
-    file = serializers.FileField(validators=[validate_resume])
+    file = UploadField(validators=[validate_resume])
 
 
 class FieldChangeSerializer(ApiSerializer):

@@ -1,6 +1,8 @@
 from datetime import date, datetime
 from functools import cache
+from pathlib import PurePath
 from typing import Any
+from urllib.parse import unquote
 from zoneinfo import available_timezones
 
 from django.core.exceptions import ValidationError
@@ -45,6 +47,17 @@ class EmailField(TextField, serializers.EmailField):
 
 class UrlField(TextField, serializers.URLField):
     pass
+
+
+class UploadField(serializers.FileField):
+    """Decodes the file name, which React Native's FormData percent-encodes."""
+
+    def to_internal_value(self, data: Any) -> Any:
+        upload = super().to_internal_value(data)
+        decoded_name = unquote(str(upload.name))
+        if "\x00" not in decoded_name and PurePath(decoded_name).suffix:
+            upload.name = PurePath(decoded_name).name
+        return upload
 
 
 class BoundedDateField(serializers.DateField):

@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from apps.core.fields import UploadField
 from apps.core.serializers import ApiModelSerializer, ApiSerializer
 from apps.imports.limits import MAX_ANSWER_COUNT, MAX_ANSWER_LENGTH, MAX_COLUMN_COUNT
 from apps.imports.models import DateOrder, ImportJob, ImportKind
@@ -10,7 +11,7 @@ from apps.imports.services.progress import get_progress
 
 class ImportUploadSerializer(ApiSerializer):
     kind = serializers.ChoiceField(ImportKind.choices)
-    file = serializers.FileField(allow_empty_file=True, max_length=255)
+    file = UploadField(allow_empty_file=True, max_length=255)
 
 
 class ImportChoiceSerializer(ApiSerializer):
