@@ -95,7 +95,7 @@ class ImportSheet(CompanyModel):
     job = models.ForeignKey(ImportJob, models.CASCADE, related_name="sheets")
     index = models.PositiveSmallIntegerField()
     name = models.TextField()
-    # Set, with no rows, when the sheet exceeds a limit.
+    # Set, with no rows, when the sheet cannot be imported.
     refusal_message = models.TextField(blank=True)
     heading_row_number = models.PositiveIntegerField(default=1)
     headings = models.JSONField(default=list)

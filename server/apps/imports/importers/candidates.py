@@ -24,7 +24,7 @@ from apps.imports.vocabulary.profiles import (
     parse_relocation,
     parse_skills,
 )
-from apps.imports.vocabulary.text import fold_text
+from apps.imports.vocabulary.text import fold_text, is_placeholder
 from apps.imports.vocabulary.visas import VISAS, parse_visa
 
 PROFILE_FIELDS = [
@@ -43,7 +43,8 @@ PROFILE_FIELDS = [
         "skills",
         "Skills",
         "Primary skills, Skills, Skill set, Skill sets, Technology, Technologies, Tech stack, "
-        "Primary skill, Skill, Key skills, Technical skills, Tech, Expertise",
+        "Primary skill, Skill, Key skills, Technical skills, Tech, Expertise, "
+        "Technology/Skills, Skills/Technology",
         parse_skills,
         is_required=True,
     ),
@@ -59,7 +60,8 @@ PROFILE_FIELDS = [
         "visa",
         "Visa",
         "Visa, Visa status, Visa type, Work authorization, Work authorisation, Work auth, "
-        "Work status, Work permit, Immigration status, Authorization",
+        "Work status, Work permit, Immigration status, Authorization, "
+        "Visa/Work authorization, Visa/Work auth",
         parse_visa,
         VISAS.choices,
         is_required=True,
@@ -67,9 +69,11 @@ PROFILE_FIELDS = [
     ImportField(
         "location",
         "Location",
-        "Current location, Location, Present location, City/State, Current city, City, Based in",
+        "Current location, Location, Present location, Location (city/state), City/State, "
+        "Current city, City, Based in",
         is_required=True,
     ),
+    ImportField("state", "State", "State, Current state, State/Province"),
     ImportField(
         "relocate",
         "Relocation",
@@ -112,6 +116,13 @@ PROFILE_FIELDS = [
     ),
     ImportField("notes", "Notes", "Notes, Note, Comments, Comment, Remarks", is_multiline=True),
 ]
+
+
+def combine_location_cells(cells: dict[str, str]) -> None:
+    location, state = cells.get("location", ""), cells.pop("state", "")
+    has_state = "," in location or fold_text(location).endswith(f" {fold_text(state)}")
+    if not has_state and not is_placeholder(state):
+        cells["location"] = f"{location}, {state}" if location else state
 
 
 def list_contact_keys(record: Record) -> list[Hashable]:
@@ -194,6 +205,7 @@ class CandidateImporter(Importer):
 
     def combine_cells(self, cells: dict[str, str]) -> None:
         combine_name_cells(cells)
+        combine_location_cells(cells)
 
     def describe_record(self, record: Record) -> tuple[str, list[str]]:
         details = [

@@ -17,10 +17,14 @@ NAME_PART_FIELDS = [
 ]
 
 
+def pop_name_parts(cells: dict[str, str]) -> tuple[str, str]:
+    return cells.pop("firstName", ""), cells.pop("lastName", "")
+
+
 def combine_name_cells(cells: dict[str, str]) -> None:
-    first_name, last_name = cells.pop("firstName", ""), cells.pop("lastName", "")
+    first_name, last_name = pop_name_parts(cells)
     name = cells.get("fullName") or first_name
-    has_last_name = f" {last_name.casefold()}" in name.casefold()
+    has_last_name = f" {fold_text(last_name)} " in f"{fold_text(name)} "
     cells["fullName"] = name if has_last_name else f"{name} {last_name}".strip()
 
 
@@ -51,7 +55,10 @@ class NameIndex:
         return self.rows_by_name.get(fold_text(text), [])
 
     def find_row(self, text: str) -> Any:
-        rows = self.list_matches(text)
+        return self.select_row(self.list_matches(text))
+
+    def select_row(self, rows: list[Any]) -> Any:
+        """Return the only one of `rows`, or raise CellValueError."""
         if not rows:
             raise CellValueError("was not found", self.not_found_hint)
         if len(rows) > 1:

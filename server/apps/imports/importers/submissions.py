@@ -4,12 +4,18 @@ from operator import itemgetter
 from typing import Any
 from uuid import UUID
 
+from django.db.models import F, QuerySet
 from django.utils import timezone
 
 from apps.accounts.models import Role, User
 from apps.candidates.models import Candidate
 from apps.imports.importers.base import Importer, ImportField, Record, split_into_batches
-from apps.imports.importers.names import NameIndex, build_user_field
+from apps.imports.importers.names import (
+    NAME_PART_FIELDS,
+    NameIndex,
+    build_user_field,
+    pop_name_parts,
+)
 from apps.imports.vocabulary.enums import SUBMISSION_STATUSES
 from apps.imports.vocabulary.numbers import parse_rate
 from apps.imports.vocabulary.text import clean_text, fold_text
@@ -23,6 +29,7 @@ from apps.submissions.services.duplicates import (
 )
 from apps.submissions.services.editing import build_submission
 from apps.submissions.services.placements import build_placement, validate_placement_dates
+from apps.submissions.services.status_links import lock_row, recalculate_candidate_status
 
 UNDISCLOSED_CLIENT = "Client not disclosed"
 NOON = time(12)
@@ -69,6 +76,10 @@ JOB_FIELDS = [
 ]
 
 
+def list_candidates(submissions: QuerySet[Submission]) -> list[Candidate]:
+    return list(Candidate.objects.filter(id__in=submissions.values("candidate_id")))
+
+
 class SubmissionImporter(Importer):
     model = Submission
     serializer_class = SubmissionSerializer
@@ -89,10 +100,11 @@ class SubmissionImporter(Importer):
                 "Candidate",
                 "Candidate name, Consultant name, Candidate, Consultant, Name, Full name, "
                 "Resource, Resource name, Profile name",
-                self.candidate_index.find_row,
+                self.find_candidate,
                 is_required=True,
                 is_identifier=True,
             ),
+            *NAME_PART_FIELDS,
             ImportField("candidateEmail", "Candidate email", "Candidate email, Consultant email"),
             ImportField(
                 "submittedAt",
@@ -125,6 +137,14 @@ class SubmissionImporter(Importer):
             ),
         ]
 
+    def find_candidate(self, text: str) -> Candidate:
+        """Read a name, an email, or "name <email>", whose parts may name different candidates."""
+        name, _, email = text.removesuffix(">").partition(" <")
+        name_matches = self.candidate_index.list_matches(name)
+        email_matches = self.candidate_index.list_matches(email)
+        common_matches = [candidate for candidate in name_matches if candidate in email_matches]
+        return self.candidate_index.select_row(common_matches or name_matches + email_matches)
+
     def parse_submission_time(self, text: str) -> datetime:
         day = self.parse_date(text)
         noon = datetime.combine(day, NOON, self.user.company.zone_info)
@@ -135,10 +155,10 @@ class SubmissionImporter(Importer):
         return record["submitted_at"].astimezone(self.user.company.zone_info).date()
 
     def combine_cells(self, cells: dict[str, str]) -> None:
+        first_name, last_name = pop_name_parts(cells)
+        name = cells.get("candidateId") or f"{first_name} {last_name}".strip()
         email = cells.pop("candidateEmail", "")
-        has_unique_name = len(self.candidate_index.list_matches(cells.get("candidateId", ""))) == 1
-        if email and not has_unique_name:
-            cells["candidateId"] = email
+        cells["candidateId"] = f"{name} <{email}>" if name and email else name or email
 
     def validate_record(self, record: Record) -> Record:
         record["candidate_id"] = record.pop("candidate").id
@@ -201,7 +221,15 @@ class SubmissionImporter(Importer):
         kept_duplicates = Submission.objects.filter(duplicate_of__in=record_ids).exclude(
             id__in=record_ids
         )
-        candidates = list(Candidate.objects.filter(id__in=kept_duplicates.values("candidate_id")))
-        Submission.objects.filter(id__in=record_ids).only("id").delete()
-        for candidate in candidates:
+        candidates_with_duplicates = list_candidates(kept_duplicates)
+        submissions = Submission.objects.filter(id__in=record_ids)
+        # A status that was derived after the import may rest on an imported row.
+        linked_candidates = list_candidates(
+            submissions.filter(candidate__status_linked_at__gte=F("created_at"))
+        )
+        submissions.only("id").delete()
+        for candidate in linked_candidates:
+            lock_row(candidate)
+            recalculate_candidate_status(candidate, timezone.now())
+        for candidate in candidates_with_duplicates:
             recalculate_duplicates(candidate)

@@ -1,7 +1,5 @@
 """Matches a file's headings to import fields."""
 
-import re
-
 from xlsxwriter.utility import xl_col_to_name
 
 from apps.core.models import MAX_TEXT_LENGTH
@@ -13,18 +11,11 @@ FILLER_WORDS = {
     *("of", "in", "the", "per", "s", "y", "n", "yes", "no", "optional", "required"),
     *("usd", "hr", "hour", "years", "yrs", "mm", "dd", "yy", "yyyy"),
 }
-SENSITIVE_HEADING = re.compile(
-    r"pass ?(word|wd|code|port)|social ?security|birth|ssn(?![a-z])"
-    r"|\b(ssn\w*|s s n|ss|dob|d o b|born|bday|pwd?|pass|pp (no|number|num)|credentials?)\b"
-)
+HEADING_SEARCH_ROW_COUNT = 50
 
 
 def format_heading(headings: list[str], index: int) -> str:
     return clean_text(headings[index])[:MAX_TEXT_LENGTH] or f"Column {xl_col_to_name(index)}"
-
-
-def is_sensitive_heading(heading: str) -> bool:
-    return SENSITIVE_HEADING.search(" ".join(split_words(heading))) is not None
 
 
 def suggest_mapping(fields: list[ImportField], headings: list[str]) -> list[str | None]:

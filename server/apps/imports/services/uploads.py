@@ -14,21 +14,21 @@ def extract_sheets(job: ImportJob, importer: Importer) -> None:
     """Replace job.upload with ImportSheet rows, and select the one with the most known headings."""
     with job.upload.open("rb") as upload:
         content = upload.read()
-    count_headings = partial(count_known_headings, importer.fields)
+    fields = importer.fields
     heading_counts_by_index = {}
     refusal: Exception = UnreadableFileError("This file has no rows under its headings.")
-    for index, (name, rows) in enumerate(read_sheets(job.file_name, content, count_headings)):
+    for index, (name, rows) in enumerate(read_sheets(job.file_name, content, fields)):
         identity = {"company_id": job.company_id, "job": job, "index": index, "name": name}
         try:
-            table = extract_table(rows, count_headings)
-        except LimitExceededError as error:
+            table = extract_table(rows, fields)
+        except (LimitExceededError, UnreadableFileError) as error:
             # Another sheet of the workbook may be the one to import.
             refusal = error
             ImportSheet.objects.create(**identity, refusal_message=str(error.detail))
             continue
         if table:
             ImportSheet.objects.create(**identity, **table)
-            heading_counts_by_index[index] = count_headings(table["headings"])
+            heading_counts_by_index[index] = count_known_headings(fields, table["headings"])
     if not heading_counts_by_index:
         raise refusal
     job.sheet_index = max(heading_counts_by_index, key=lambda key: heading_counts_by_index[key])

@@ -125,6 +125,21 @@ def test_first_and_last_name_columns_are_joined(recruiter_client):
     assert list_values(recruiter_client, "fullName") == ["Ada Park"]
 
 
+def test_last_name_that_starts_a_middle_name_is_kept(recruiter_client):
+    cells = {"Name": "", "First name": "Sai Kiran", "Last name": "K"}
+
+    import_file(recruiter_client, build_candidate_csv(cells))
+
+    assert list_values(recruiter_client, "fullName") == ["Sai Kiran K"]
+
+
+@pytest.mark.parametrize("location", ["Plano", "Plano, TX"])
+def test_state_column_completes_the_location(recruiter_client, location):
+    import_file(recruiter_client, build_candidate_csv({"Location": location, "State": "TX"}))
+
+    assert list_values(recruiter_client, "location") == ["Plano, TX"]
+
+
 def test_admin_assigns_owners_by_name_or_email(admin_client, admin, recruiter, tech_recruiter):
     owners = ["maya iyer", tech_recruiter.email, ""]
 

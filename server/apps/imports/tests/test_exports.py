@@ -178,6 +178,19 @@ def test_leave_is_exported_with_its_working_days(admin_client, recruiter_client)
     assert (row["From"], row["Working days"], row["Status"]) == (date(2027, 3, 5), 2, "Pending")
 
 
+def test_leave_export_follows_the_status_filter(admin_client, recruiter_client):
+    dates = {"startDate": "2027-03-05", "endDate": "2027-03-08"}
+    recruiter_client.post("/leave", {"type": "earned", "reason": "Trip", **dates})
+
+    assert read_xlsx_rows(admin_client.get("/exports/leave", {"status": "approved"})) == []
+
+
+def test_attendance_is_exported_for_one_user(admin_client, recruiter):
+    response = admin_client.get("/exports/attendance", {"userId": str(recruiter.id)})
+
+    assert [row["Email"] for row in read_xlsx_rows(response)] == [recruiter.email]
+
+
 def test_attendance_has_monthly_totals_and_days(admin_client, recruiter):
     AttendanceFactory(
         user=recruiter,

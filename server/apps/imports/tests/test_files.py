@@ -1,4 +1,5 @@
 import csv
+import sys
 from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
@@ -16,6 +17,7 @@ from apps.imports.tests.helpers import (
     list_messages,
     list_values,
     post_file,
+    read_xlsx_rows,
     review_file,
     update_job,
 )
@@ -29,6 +31,22 @@ def test_encodings_give_the_same_name_and_first_heading(recruiter_client, encodi
     preview = review_file(recruiter_client, content)["preview"]
 
     assert preview["columns"][0] == {"heading": "Name", "example": "Zoë Muñoz", "field": "fullName"}
+
+
+@pytest.mark.parametrize("note", ["€65", "✓"])
+def test_utf8_symbol_is_not_read_as_windows_1252(recruiter_client, note):
+    content = f"Notes,Visa\nAnn Lee,H1B\n{note},GC\nAnn Lee,H1B\n".encode()
+    job = review_file(recruiter_client, content)
+
+    rows = read_xlsx_rows(recruiter_client.get(f"/imports/{job['id']}/refused-rows"))
+
+    assert rows[1]["Notes"] == note
+
+
+def test_percent_encoded_file_name_is_decoded(recruiter_client):
+    job = review_file(recruiter_client, build_candidate_csv({}), name="Zo%C3%AB%20bench.csv")
+
+    assert job["fileName"] == "Zoë bench.csv"
 
 
 @pytest.mark.parametrize("quoting", [csv.QUOTE_MINIMAL, csv.QUOTE_ALL])
@@ -114,7 +132,7 @@ def test_sheet_with_the_most_known_headings_is_selected(recruiter_client):
 
     job = review_file(recruiter_client, build_xlsx(sheets), name="bench.xlsx")
 
-    assert job["sheetIndex"] == 2
+    assert job["sheetIndex"] == 1
     assert [sheet["name"] for sheet in job["preview"]["sheets"]] == ["Read me", "Bench"]
 
 
@@ -144,6 +162,14 @@ def test_sensitive_column_is_found_under_a_group_heading(recruiter_client):
     assert job["preview"]["sensitiveHeadings"] == ["Number"]
 
 
+def test_sensitive_value_moved_by_an_unquoted_separator_is_not_kept(recruiter_client, company):
+    content = build_candidate_csv({"Password": "hunter2", "Notes": "New"}).replace(b'"', b"")
+
+    review_file(recruiter_client, content)
+
+    assert "hunter2" not in str(list_rows(company, ImportSheet.objects.values()))
+
+
 def test_row_with_an_unquoted_separator_is_refused(recruiter_client):
     content = build_candidate_csv({}).replace(b'"', b"")
 
@@ -158,6 +184,45 @@ def test_repeated_headings_and_numbered_empty_rows_are_skipped(recruiter_client)
     job = review_file(recruiter_client, build_csv([headings, row, headings, [*[""] * 5, "2"]]))
 
     assert get_counts(job) == (1, 0, 0)
+
+
+def test_headings_repeated_in_other_spellings_are_skipped(recruiter_client):
+    headings, first_row, second_row = build_candidate_rows({}, {})
+    rows = [headings, first_row, ["NAME", "SKILLS", "Exp", "Visa", "City"], second_row]
+
+    assert get_counts(review_file(recruiter_client, build_csv(rows))) == (2, 0, 0)
+
+
+def test_headings_merged_over_two_rows_are_one_heading(recruiter_client):
+    headings, row = build_candidate_rows({})
+
+    def edit_workbook(_, sheet):
+        for index, heading in enumerate(headings):
+            sheet.merge_range(0, index, 1, index, heading)
+        sheet.merge_range("F1:G1", "Contact")
+        sheet.write_row("F2", ["Email", "Phone"])
+
+    content = build_xlsx({"Bench": [[], [], [*row, "ann@example.org"]]}, edit_workbook)
+
+    import_file(recruiter_client, content, name="bench.xlsx")
+
+    assert list_values(recruiter_client, "email") == ["ann@example.org"]
+
+
+@pytest.mark.parametrize(
+    "headings",
+    [
+        "Name,Location,Experience,Visa,Skills",
+        "Name,Skills,Experience,Visa,Location,Rate",
+        "Name,Skills,Experience,Visa,Location,Password",
+    ],
+)
+def test_second_table_with_other_columns_is_refused(recruiter_client, headings):
+    content = build_candidate_csv({}) + f"\n{headings}\nAnn Lee,Reno,5,GC,Go".encode()
+
+    job = review_file(recruiter_client, content)
+
+    assert "Rows 1 and 4 start tables with different columns" in job["failureMessage"]
 
 
 @pytest.mark.parametrize(
@@ -196,6 +261,26 @@ def test_workbook_over_the_unpacked_limit_is_refused(recruiter_client):
     response = post_file(recruiter_client, output.getvalue(), name="bench.xlsx")
 
     assert "more than 100 MB" in response.json()["detail"]
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="RLIMIT_AS is only set on Linux")
+@pytest.mark.parametrize("address", ["XFD1048576", "CV1048576", "XFD5000"])
+def test_workbook_with_a_distant_cell_is_refused(recruiter_client, address):
+    content = build_xlsx(
+        {"Bench": build_candidate_rows({})}, lambda _, sheet: sheet.write(address, "x")
+    )
+
+    job = review_file(recruiter_client, content, name="bench.xlsx")
+
+    assert "a stray cell far from the table" in job["failureMessage"]
+
+
+def test_workbook_whose_shared_text_expands_past_the_limit_is_refused(recruiter_client):
+    content = build_xlsx({"Bench": [["a" * 32_000]] * 4000})
+
+    job = review_file(recruiter_client, content, name="bench.xlsx")
+
+    assert "too large to read" in job["failureMessage"]
 
 
 def test_other_file_type_is_refused(recruiter_client):

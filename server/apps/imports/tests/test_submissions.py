@@ -14,6 +14,7 @@ from apps.imports.tests.helpers import (
 )
 from apps.interviews.tests.factories import InterviewFactory
 from apps.notifications.models import Notification
+from apps.submissions.tests.factories import SubmissionFactory
 from tests.clients import create_client
 from tests.rows import list_rows
 
@@ -64,6 +65,34 @@ def test_namesakes_are_offered_as_choices(admin_client, recruiter):
     }
 
 
+def review_row_with_email(client, name, email):
+    content = f"Candidate email,{HEADINGS}{email},2026-10-05,{name},Quillon,Lead,Remote"
+    return review_file(client, content.encode(), "submissions")
+
+
+def test_email_selects_one_of_two_namesakes(admin_client, recruiter):
+    namesake = CandidateFactory(owner=recruiter, full_name="Tobias Okoye", email="to@example.org")
+    job = review_row_with_email(admin_client, "Tobias Okoye", "to@example.org")
+
+    run_action(admin_client, job, "commit")
+
+    assert list_submission_values(admin_client, "candidateId") == [str(namesake.id)]
+
+
+def test_name_and_email_of_different_candidates_are_refused(admin_client, recruiter):
+    CandidateFactory(owner=recruiter, full_name="Tobias N Okoye", email="to@example.org")
+
+    job = review_row_with_email(admin_client, "Tobias Okoye", "to@example.org")
+
+    assert list_messages(job) == ["Candidate “Tobias Okoye <to@example.org>” could be several"]
+
+
+def test_candidate_is_found_by_first_and_last_name_columns(admin_client):
+    content = b"Date,First name,Last name,Vendor,Role,Location\n2026-10-05,Tobias,Okoye,Q,Lead,Reno"
+
+    assert get_counts(review_file(admin_client, content, "submissions")) == (1, 0, 0)
+
+
 def test_later_submission_to_a_client_is_marked_as_its_duplicate(admin_client):
     import_file(admin_client, TRACKER_CSV, "submissions")
 
@@ -91,6 +120,23 @@ def test_import_notifies_no_one(admin_client, company):
     import_file(admin_client, TRACKER_CSV, "submissions")
 
     assert list_rows(company, Notification.objects.all()) == []
+
+
+@pytest.mark.parametrize(
+    "row",
+    [
+        "Ostrava,2026-10-06,Tobias Okoye,Quillon,Lead,Remote",
+        "Ostrava,2026-10-05,Renée Ibáñez,Quillon,Lead,Remote",
+        "Ostrava,2026-10-05,Tobias Okoye,Larkspur,Lead,Remote",
+        "Corvane,2026-10-05,Tobias Okoye,Quillon,Lead,Remote",
+        "Ostrava,2026-10-05,Tobias Okoye,Quillon,Analyst,Remote",
+    ],
+    ids=["date", "candidate", "vendor", "client", "job title"],
+)
+def test_row_that_differs_in_one_key_field_is_not_a_duplicate(admin_client, row):
+    content = f"Client,{HEADINGS}Ostrava,2026-10-05,Tobias Okoye,Quillon,Lead,Remote\n{row}"
+
+    assert get_counts(review_file(admin_client, content.encode(), "submissions")) == (2, 0, 0)
 
 
 def test_second_import_of_a_tracker_adds_nothing(admin_client):
@@ -123,3 +169,15 @@ def test_undo_spares_a_submission_with_an_interview(admin_client, recruiter, can
     run_action(admin_client, job, "undo")
 
     assert list_submission_values(admin_client, "id", "duplicateOfId") == [(used_id, None)]
+
+
+def test_undo_recalculates_a_status_derived_from_an_imported_placement(admin_client, candidates):
+    candidate = candidates[1]
+    submission = SubmissionFactory(candidate=candidate, user=candidate.owner)
+    job = import_file(admin_client, TRACKER_CSV, "submissions")
+    admin_client.patch(f"/submissions/{submission.id}", {"status": "rejected"})
+    assert admin_client.get(f"/candidates/{candidate.id}").json()["status"] == "placed"
+
+    run_action(admin_client, job, "undo")
+
+    assert admin_client.get(f"/candidates/{candidate.id}").json()["status"] == "available"

@@ -7,12 +7,13 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from apps.imports.errors import CellValueError
-from apps.imports.reading.headings import is_sensitive_heading
+from apps.imports.reading.sensitive_columns import is_sensitive_heading
 from apps.imports.vocabulary.dates import detect_date_order, parse_date
 from apps.imports.vocabulary.numbers import parse_experience, parse_rate_with_terms
 from apps.imports.vocabulary.profiles import (
     format_skills,
     parse_availability,
+    parse_phone,
     parse_relocation,
     parse_skills,
 )
@@ -157,16 +158,40 @@ def test_relocation_keeps_a_condition_as_its_note(text, expected):
     assert parse_relocation(text) == expected
 
 
+@pytest.mark.parametrize("text", ["No preference", "No restrictions", "Anywhere but not CA", "✓"])
+def test_willingness_to_relocate_is_read_as_yes(text):
+    assert parse_relocation(text)["relocate"] is True
+
+
+@pytest.mark.parametrize("text", ["Not sure", "Remote or relocate", "Remote/Onsite", "East Coast"])
+def test_unclear_relocation_is_refused(text):
+    with pytest.raises(CellValueError, match="could be yes or no"):
+        parse_relocation(text)
+
+
+def test_phone_is_read_from_a_text_formula():
+    assert parse_phone('="2145550100"') == "2145550100"
+
+
 def test_skills_are_not_split_at_slashes_or_inside_parentheses():
     assert parse_skills("PL/SQL; AWS (EC2, S3)\nC#") == ["PL/SQL", "AWS (EC2, S3)", "C#"]
 
 
 @pytest.mark.parametrize(
     "heading",
-    ["Password", "Dice pwd", "SSN (last 4)", "Last4SSN", "Passport No", "D.O.B", "Date of Birth"],
+    [
+        *("Password", "Dice pwd", "GmailPwd", "Pswd", "Passport No", "PP#"),
+        *("SSN (last 4)", "Last4SSN", "Last 4 of Social", "Social"),
+        *("D.O.B", "Date of Birth", "CandidateDOB", "YOB", "B'day"),
+    ],
 )
 def test_sensitive_heading_is_recognised(heading):
     assert is_sensitive_heading(heading)
+
+
+@pytest.mark.parametrize("heading", ["Adobe", "Social media", "Last name"])
+def test_similar_heading_is_not_sensitive(heading):
+    assert not is_sensitive_heading(heading)
 
 
 @PROPERTY_SETTINGS

@@ -18,8 +18,8 @@ NOT_HOURLY_PATTERN = re.compile(
     r"\d ?k\b|(?<![a-z])(?:yr|year|annu|lpa|pa\b|salary|month|mo\b|week|wk|day|daily)"
 )
 RATE_FILLER_PATTERN = re.compile(
-    r"(?<![a-z])(?:usd|us|dollars|per|an|p/?h|hourly|hour|hrs?|h|on|all[ -]inc(?:lusive|l)?"
-    r"|negotiable|neg|open|flexible|market|rate|doe)(?![a-z])\.?|[$/()]"
+    r"(?<![a-z])(?:usd|us|dollars|per|an|p/?hr?|hourly|hour|hrs?|h|on|all[ -]inc(?:lusive|l)?"
+    r"|negotiable|neg|open|flexible|market|rate|doe|basis)(?![a-z])\.?|[$/()]"
 )
 
 EXPERIENCE_HINT = "Enter one number of years from 0 to 50"

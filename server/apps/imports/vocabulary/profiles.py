@@ -21,10 +21,15 @@ SKILL_SYNTAX_PATTERN = re.compile(r'[,;|•"]|\([^)]*$')
 
 YES_KEYS = build_keys(
     "Yes, Y, True, 1, OK, Open, Any, Anywhere, Anywhere in US, Anywhere in USA, Nationwide, "
-    "Flexible, Willing, Open to relocate, Open for relocation, Willing to relocate"
+    "Flexible, Willing, Open to relocate, Open for relocation, Willing to relocate, "
+    "No preference, No restriction, No restrictions, No constraints, No issues, ✓, ✔, ✅, ☑"
 )
-NO_KEYS = build_keys("No, N, False, 0, Not open, Not willing, No relocation")
-RESTRICTION_WORDS = {"no", "not", "only", "remote", "local", "locals", "hybrid"}
+NO_KEYS = build_keys(
+    "No, N, False, 0, Not open, Not willing, No relocation, Not open to relocate, "
+    "Not open to relocation, Not open for relocation, Not willing to relocate"
+)
+RESTRICTION_WORDS = {"only", "remote", "local", "locals", "hybrid"}
+WILLINGNESS_WORDS = {"open", "anywhere", "willing", "relocate", "onsite"}
 
 IMMEDIATE_KEYS = build_keys(
     "Immediate, Immediately, Immediately available, Available immediately, Immediate joiner, "
@@ -54,17 +59,26 @@ def format_skills(skills: list[str]) -> str:
     )
 
 
+def interpret_relocation_note(words: list[str]) -> bool | None:
+    """Return None when `words` point both ways, as "Remote or relocate" does, or neither."""
+    if words[0] in ("yes", "no"):
+        return words[0] == "yes"
+    is_restricted = not RESTRICTION_WORDS.isdisjoint(words)
+    if is_restricted and WILLINGNESS_WORDS.isdisjoint(words):
+        return False
+    if not is_restricted and words[0] in ("open", "anywhere", "willing"):
+        return True
+    return None
+
+
 def parse_relocation(text: str) -> dict[str, Any]:
     """Read yes or no. A text that says more is also kept as the relocation note."""
     key = build_key(text)
     if key in YES_KEYS or key in NO_KEYS:
         return {"relocate": key in YES_KEYS}
-    words = split_words(text)
-    is_restricted = not RESTRICTION_WORDS.isdisjoint(words)
-    if words[0] == "yes" or (words[0] in ("open", "anywhere") and not is_restricted):
-        return {"relocate": True, "relocationNote": clean_text(text)}
-    if is_restricted:
-        return {"relocate": False, "relocationNote": clean_text(text)}
+    relocate = interpret_relocation_note(split_words(text))
+    if relocate is not None:
+        return {"relocate": relocate, "relocationNote": clean_text(text)}
     choices = build_choices(f"{answer}, {clean_text(text)}" for answer in ("Yes", "No"))
     raise CellValueError("could be yes or no", "Choose whether they will relocate", choices)
 
@@ -89,7 +103,8 @@ def parse_phone(text: str) -> str:
     # A spreadsheet saves a long number to CSV as, for example, 9.19877E+11.
     if re.fullmatch(r"\d[.,]\d+E\+\d+", text, re.IGNORECASE):
         raise CellValueError("has lost digits", "Enter the number, or import the XLSX file instead")
-    return clean_text(text)
+    # Some exports write ="2145550100" to keep the number text.
+    return clean_text(re.sub(r'^="(.*)"$', r"\1", text))
 
 
 def build_phone_key(phone: str) -> str:

@@ -6,7 +6,8 @@ from django.db.models import TextChoices
 
 from apps.imports.errors import CellValueError, Choice
 
-WORD_PATTERN = re.compile(r"[^\W_]+")
+# A check mark counts as a word, so that it is not read as an empty cell.
+WORD_PATTERN = re.compile(r"[^\W_]+|[✓✔✅☑]")
 PLACEHOLDER_KEYS = {"", "na", "none", "nil", "null", "tbd", "tba", "unknown", "notapplicable"}
 
 

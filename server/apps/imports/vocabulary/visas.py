@@ -11,7 +11,7 @@ VISAS = EnumVocabulary(
         Visa.OPT: "OPT EAD, EAD OPT, F1 OPT, F1 OPT EAD, Initial OPT",
         Visa.STEM_OPT: (
             "OPT STEM, STEM OPT EAD, STEM EAD, F1 STEM OPT, F1 OPT STEM, STEM Extension, "
-            "STEM OPT Extension, OPT STEM Extension"
+            "STEM OPT Extension, OPT STEM Extension, OPT EAD STEM, OPT Extension, STEM"
         ),
         Visa.CPT: "F1 CPT, Day 1 CPT",
         Visa.H4_EAD: "EAD H4",
