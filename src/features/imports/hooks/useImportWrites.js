@@ -17,14 +17,15 @@ import { getImportKey } from "./useImportQueries";
 const OFFLINE_MESSAGE = "Importing needs a connection";
 // Repeats the server's limit, so that an oversized file is refused before it is uploaded.
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
+// On Android a file has the type that the app that saved it chose. The server checks the extension.
 const SPREADSHEET_MIME_TYPES = [
   XLSX_MIME_TYPE,
   "application/vnd.ms-excel",
-  "text/csv",
-  // Android's type for a .csv file.
-  "text/comma-separated-values",
-  "text/tab-separated-values",
-  "text/plain",
+  "application/vnd.ms-excel.sheet.macroenabled.12",
+  "application/csv",
+  "application/x-csv",
+  "application/octet-stream",
+  "text/*",
 ];
 
 /** Picks and uploads a file. The mutation resolves to the import, or to null on a cancel. */
