@@ -11,6 +11,7 @@ import {
   useAttendanceToday,
 } from "../../features/attendance";
 import { useColleague } from "../../features/colleagues";
+import { ExportButton } from "../../features/exports";
 import { useCurrentUser } from "../../features/session";
 import { joinParts } from "../../helpers/format";
 import { formatTimeZone } from "../../helpers/timeZones";
@@ -53,10 +54,12 @@ function ColleagueAttendance({ userId, initialDate }) {
   const colleague = useColleague(userId);
   const monthProps = useMonthProps(userId, initialDate);
   const calendar = monthProps.query.data;
+  const month = monthProps.monthDate && formatMonthParameter(monthProps.monthDate);
   return (
     <Screen
       title={colleague?.fullName ?? "Attendance"}
       subtitle={calendar && formatSubtitle(calendar.user.officeName, calendar.timeZone)}
+      action={<ExportButton kind="attendance" filters={{ userId, month }} />}
     >
       <ScrollContent onRefresh={monthProps.query.refetch}>
         <AttendanceMonth isOwn={false} {...monthProps} />

@@ -28,7 +28,9 @@ export function TeamAttendanceScreen({ route }) {
   return (
     <Screen
       title="Team attendance"
-      action={<ExportButton kind="attendance" filters={{ month: formatMonthParameter(date) }} />}
+      action={
+        <ExportButton kind="attendance" filters={{ month: formatMonthParameter(date), search }} />
+      }
     >
       <Column gap="xs" style={styles.controls}>
         <SegmentedControl options={UNIT_OPTIONS} value={unit} onChange={setUnit} />

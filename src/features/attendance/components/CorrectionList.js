@@ -1,6 +1,6 @@
 import { EmptyState, Notice } from "../../../components";
 import { formatTime } from "../../../helpers/time";
-import { RequestList } from "../../reviews";
+import { RequestList, useRequestSelection } from "../../reviews";
 import { CORRECTION_RESOURCE } from "../api/attendanceApi";
 import { CORRECTION_KINDS, formatOfficeTime, formatWorkDate } from "../lib/attendanceLabels";
 
@@ -26,9 +26,11 @@ function describeCorrection(correction) {
 }
 
 export function CorrectionList({ onAdd }) {
+  const selection = useRequestSelection();
   return (
     <RequestList
       resource={CORRECTION_RESOURCE}
+      selection={selection}
       describeRequest={describeCorrection}
       emptyState={
         <EmptyState

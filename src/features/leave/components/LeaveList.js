@@ -15,10 +15,11 @@ function describeLeave(leave) {
   };
 }
 
-export function LeaveList({ onAdd }) {
+export function LeaveList({ selection, onAdd }) {
   return (
     <RequestList
       resource={LEAVE_RESOURCE}
+      selection={selection}
       describeRequest={describeLeave}
       ownHeader={<LeaveSummaryCard />}
       emptyState={

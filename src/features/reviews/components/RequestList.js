@@ -39,14 +39,14 @@ function AdminTabs({ resource, tab, onChange }) {
 /**
  * The user's own requests under `ownHeader`. An admin also gets the pending queue and everyone's.
  * `describeRequest(request)` returns { kind, datesText, details }.
+ * `selection` is the value of useRequestSelection.
  */
-export function RequestList({ resource, describeRequest, ownHeader, emptyState }) {
+export function RequestList({ resource, selection, describeRequest, ownHeader, emptyState }) {
   const user = useCurrentUser();
   const isAdmin = user.role === "admin";
-  const [tab, setTab] = useState(isAdmin ? "pending" : "mine");
+  const { tab, setTab, filters } = selection;
   // The list unmounts distant rows, so a row cannot hold its own draft.
   const [commentsById, setCommentsById] = useState({});
-  const filters = { pending: { status: "pending" }, everyone: {}, mine: { userId: user.id } }[tab];
   const query = useRequestList(resource, filters);
 
   function renderActions(request) {
