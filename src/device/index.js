@@ -8,7 +8,7 @@ import { DateTimePicker } from "./DateTimePicker";
 import { files } from "./files";
 import { haptics } from "./haptics";
 import { location } from "./location";
-import { createNetwork } from "./network";
+import { network } from "./network";
 import { pushGateway } from "./pushGateway";
 import { secureStorage } from "./secureStorage";
 import { system } from "./system";
@@ -19,7 +19,7 @@ export const nativeServices = {
   apiUrl,
   httpAdapter: "xhr",
   fetchStream,
-  network: createNetwork(apiUrl),
+  network,
   storage: AsyncStorage,
   secureStorage,
   crypto,

@@ -85,7 +85,7 @@ export function selectCompany(company) {
 
 /** Takes the response of /auth/login. For the signed-in user, it only replaces the tokens. */
 export function startSession({ user, ...tokens }) {
-  return async (dispatch, getState, { storage, tokenStorage }) => {
+  return async (dispatch, getState, { services, storage, tokenStorage }) => {
     if (getState().session.user?.id === user.id) {
       dispatch(activateTokens(tokens));
       await tokenStorage.saveToken(tokens.refreshToken);
@@ -93,6 +93,8 @@ export function startSession({ user, ...tokens }) {
     }
     // Erase first, so that an interrupted sign-in never pairs `user` with another user's token.
     await tokenStorage.eraseToken();
+    // A session that awaited a biometric unlock is replaced without having ended.
+    services.files.deleteCachedFiles();
     await dispatch(selectCompany({ code: user.company.code, name: user.company.name }));
     await storage.setItem(USER_ITEM_NAME, user);
     await tokenStorage.saveToken(tokens.refreshToken);
