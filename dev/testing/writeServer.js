@@ -1,11 +1,11 @@
 import { AxiosError } from "axios";
 
 const RESOURCE_NAMES = ["candidates", "submissions", "interviews"];
-const REFERENCE_FIELDS = ["candidateId", "submissionId"];
+const REFERENCE_FIELDS = ["candidateId", "requirementId", "submissionId"];
 const MAX_RATE = 500;
 
-function createRefusal(status, code) {
-  return { status, data: { code, detail: code } };
+function createRefusal(status, code, fieldName) {
+  return { status, data: { code, detail: code, fields: fieldName && { [fieldName]: [code] } } };
 }
 
 /** The part of a Resource that queueing a write reads. */
@@ -23,7 +23,7 @@ export function installWriteServer(api, { isManual = false } = {}) {
   const waitingRequests = [];
 
   function applyWrite(id, body) {
-    if (body.rate > MAX_RATE) return createRefusal(400, "validation_error");
+    if (body.rate > MAX_RATE) return createRefusal(400, "validation_error", "rate");
     const updatedAt = new Date(Math.min(Date.parse(body.updatedAt), Date.now())).toISOString();
     rowsById.set(id, { ...rowsById.get(id), ...body, updatedAt });
     appliedBodies.push(body);
@@ -32,8 +32,8 @@ export function installWriteServer(api, { isManual = false } = {}) {
 
   function createRow({ body }) {
     if (rowsById.has(body.id)) return { data: rowsById.get(body.id) };
-    const hasUnknownId = REFERENCE_FIELDS.some((name) => body[name] && !rowsById.has(body[name]));
-    return hasUnknownId ? createRefusal(404, "not_found") : applyWrite(body.id, body);
+    const invalidName = REFERENCE_FIELDS.find((name) => body[name] && !rowsById.has(body[name]));
+    return invalidName ? createRefusal(404, "not_found", invalidName) : applyWrite(body.id, body);
   }
 
   function updateRow({ id, body }) {

@@ -17,8 +17,9 @@
 const GONE_CODES = ["not_found", "id_conflict"];
 
 /** Whether the server refused `write` because its record is deleted or reassigned. */
-export function isTargetGone(write) {
-  return GONE_CODES.includes(write.refusal?.code);
+export function isTargetGone({ refusal }) {
+  // With `fields`, the missing row is a related one, such as a submission's requirement.
+  return GONE_CODES.includes(refusal?.code) && !refusal.fields;
 }
 
 function listReferencedIds(write) {
@@ -65,9 +66,10 @@ export function hasQueuedCreate(writes, ids) {
 /** Returns the records of `resourceName` that have writes, with those applied over `records`. */
 export function buildQueuedRecords(writes, resourceName, records) {
   const recordsById = new Map(records.map((record) => [record.id, record]));
+  const goneIds = new Set(writes.filter(isTargetGone).map((write) => write.recordId));
   const queuedRecordsById = new Map();
   for (const write of writes) {
-    if (write.resourceName !== resourceName || isTargetGone(write)) continue;
+    if (write.resourceName !== resourceName || goneIds.has(write.recordId)) continue;
     const { recordId, baseRecord, fields, displayFields, updatedAt, refusal } = write;
     const record = queuedRecordsById.get(recordId) ?? recordsById.get(recordId) ?? baseRecord;
     const isOlderThanRecord = Date.parse(updatedAt) < Date.parse(record.updatedAt);

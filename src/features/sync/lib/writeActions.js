@@ -32,14 +32,26 @@ function enqueueWrite(resource, operation, record, fields, displayFields = {}) {
   };
 }
 
-/** Sends `refusedWrite` and the later writes to its record again, each with `correctedFields`. */
-export function retryWrite(refusedWrite, correctedFields = {}) {
+/** Returns the last value that `recordWrites` give each field that `refusal` names. */
+function getLatestRefusedFields(recordWrites, refusal) {
+  const refusedNames = Object.keys(refusal.fields ?? {});
+  const entries = recordWrites.flatMap(({ fields }) => Object.entries(fields));
+  return Object.fromEntries(entries.filter(([name]) => refusedNames.includes(name)));
+}
+
+/** Sends `refusedWrite` and the later writes to its record again, each with `changes`. */
+export function retryWrite(refusedWrite, changes = {}) {
   return async (dispatch, getState, { offlineData }) => {
     const queue = offlineData.getQueue();
     const recordWrites = selectQueuedWrites(getState()).filter(
       ({ recordId, sequence }) =>
         recordId === refusedWrite.recordId && sequence >= refusedWrite.sequence,
     );
+    // An edit that was queued before the refusal may already hold the correction.
+    const correctedFields = {
+      ...getLatestRefusedFields(recordWrites, refusedWrite.refusal),
+      ...changes,
+    };
     // The server clamps this time to its own, so the write replaces the version that outdated it.
     const overridingTime = new Date(getServerNow().getTime() + MAX_CLOCK_ERROR_MS).toISOString();
     const isOutdated = refusedWrite.refusal.code === "stale_write";

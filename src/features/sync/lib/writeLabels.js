@@ -73,9 +73,14 @@ export function describeFieldErrors({ fields }) {
   return [...generalMessages, ...lines].join("\n");
 }
 
+function isFixable(write) {
+  const { code, fields } = write.refusal;
+  // No form changes the candidate of a saved record.
+  return !isTargetGone(write) && code !== "permission_denied" && !fields?.candidateId;
+}
+
 /** Returns the [name, params] of the form that corrects `write`, or null when none can. */
 export function getFixRoute(write) {
   const { noun, formName } = getRecordKind(write);
-  const isFixable = formName && !isTargetGone(write) && write.refusal.code !== "permission_denied";
-  return isFixable ? [formName, { [`${noun}Id`]: write.recordId }] : null;
+  return formName && isFixable(write) ? [formName, { [`${noun}Id`]: write.recordId }] : null;
 }
