@@ -1,9 +1,7 @@
 /** AsyncStorage's interface over the properties of `storedItems` that start with `prefix`. */
 export function createFakeStorage(storedItems, prefix) {
-  const readItem = (key) => storedItems[prefix + key] ?? null;
   return {
-    getItem: async (key) => readItem(key),
-    multiGet: async (keys) => keys.map((key) => [key, readItem(key)]),
+    getItem: async (key) => storedItems[prefix + key] ?? null,
     async setItem(key, value) {
       storedItems[prefix + key] = value;
     },

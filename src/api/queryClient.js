@@ -37,12 +37,12 @@ export async function invalidateChangedQueries(queryClient, predicate) {
   });
 }
 
-/**
- * Refetches the queries that depend on `topics`. A query depends on the first element of its key
- * and on each entry of its `meta.topics`.
- */
+/** A query depends on the first element of its key and on each entry of its `meta.topics`. */
+export function dependsOnTopics({ queryKey, meta }, topics) {
+  return [queryKey[0], ...(meta?.topics ?? [])].some((topic) => topics.includes(topic));
+}
+
+/** Refetches the queries that depend on `topics`. */
 export function invalidateTopics(queryClient, topics) {
-  return invalidateChangedQueries(queryClient, ({ queryKey, meta }) =>
-    [queryKey[0], ...(meta?.topics ?? [])].some((topic) => topics.includes(topic)),
-  );
+  return invalidateChangedQueries(queryClient, (query) => dependsOnTopics(query, topics));
 }

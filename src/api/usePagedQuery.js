@@ -1,5 +1,16 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
+import { useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
+
+const MAX_LIVE_PAGE_COUNT = 5;
+
+/** Whether `data` has too many pages to refetch on every event: each page costs one request. */
+export function isLongList(data) {
+  return data?.pages?.length > MAX_LIVE_PAGE_COUNT;
+}
+
+export function truncatePages({ pages, pageParams }, pageCount) {
+  return { pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount) };
+}
 
 /** @param {import("./schema").components["schemas"]["PaginatedCandidateList"]} page */
 function getNextCursor(page) {
@@ -18,9 +29,21 @@ export function createPagedQueryOptions({ queryKey, filters = {}, fetchPage, ...
 
 /** An infinite query over `fetchPage({ ...filters, cursor })`, with its `rows` in one array. */
 export function usePagedQuery(options) {
-  const query = useInfiniteQuery(createPagedQueryOptions(options));
+  const queryClient = useQueryClient();
+  const queryOptions = createPagedQueryOptions(options);
+  const query = useInfiniteQuery(queryOptions);
   const rows = useMemo(() => query.data?.pages.flatMap((page) => page.results) ?? [], [query.data]);
-  return { ...query, rows };
+
+  // The controls that refetch are at the top of a list, so a long one restarts at its first page.
+  function refetchList() {
+    if (isLongList(query.data)) {
+      const updatedAt = query.dataUpdatedAt;
+      queryClient.setQueryData(queryOptions.queryKey, truncatePages(query.data, 1), { updatedAt });
+    }
+    return query.refetch();
+  }
+
+  return { ...query, rows, refetch: refetchList };
 }
 
 /** Fetches pages until the list ends or `maxRowCount` is reached. */

@@ -63,6 +63,7 @@ export function createEncryptedStorage({ storage, secureStorage, crypto }) {
     setItem: (name, value) =>
       runExclusive(async () => storage.setItem(name, await encryptValue(value))),
     removeItem: (name) => runExclusive(() => storage.removeItem(name)),
+    removeItems: (names) => runExclusive(() => storage.multiRemove(names)),
     removeEntries: (prefix) =>
       runExclusive(async () => {
         const names = await listNames(prefix);

@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
+import { memo } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { spacing } from "../../assets/theme";
@@ -7,9 +9,25 @@ import { SectionHeader } from "./SectionHeader";
 import { Column } from "./Stack";
 import { useRefreshControl } from "./useRefreshControl";
 
+function ListItem({ row, sectionTitle, renderRow }) {
+  return (
+    <Column gap="sm" style={styles.item}>
+      {sectionTitle && <SectionHeader title={sectionTitle} />}
+      {renderRow(row)}
+    </Column>
+  );
+}
+
+// A deep comparison, because a row is a new object whenever its index or the write queue changes.
+const MemoizedListItem = memo(
+  ListItem,
+  (previousProps, props) => replaceEqualDeep(previousProps, props) === previousProps,
+);
+
 /**
  * An endless list with its loading, error and empty states. `query` comes from usePagedQuery.
  * `getSectionTitle(row)` adds a section header wherever its result changes.
+ * With a memoized `renderRow`, only the rows that have changed render again.
  */
 export function PagedList({
   query,
@@ -26,12 +44,8 @@ export function PagedList({
     const title = getSectionTitle?.(item);
     const previousRow = rows[index - 1];
     const startsSection = title && (!previousRow || getSectionTitle(previousRow) !== title);
-    return (
-      <Column gap="sm" style={styles.item}>
-        {startsSection && <SectionHeader title={title} />}
-        {renderRow(item)}
-      </Column>
-    );
+    const sectionTitle = startsSection ? title : null;
+    return <MemoizedListItem row={item} sectionTitle={sectionTitle} renderRow={renderRow} />;
   }
 
   function fetchNextPage() {

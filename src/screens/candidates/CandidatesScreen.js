@@ -1,3 +1,5 @@
+import { useCallback } from "react";
+
 import {
   AddButton,
   EmptyState,
@@ -45,6 +47,15 @@ export function CandidatesScreen({ navigation, route }) {
   const openForm = role === "support" ? undefined : () => navigation.navigate("CandidateForm");
   const hasNoCandidates = query.isSuccess && query.rows.length === 0 && !hasFilters;
   const scope = SCOPE_BY_ROLE[role] ?? "assigned to you";
+  const renderCandidate = useCallback(
+    (candidate) => (
+      <CandidateCard
+        candidate={candidate}
+        onPress={() => navigation.navigate("CandidateDetail", { candidateId: candidate.id })}
+      />
+    ),
+    [navigation],
+  );
 
   return (
     <Screen
@@ -66,12 +77,7 @@ export function CandidatesScreen({ navigation, route }) {
             <CandidateFilters key={resetKey} filters={filters} onChange={updateFilters} />
           )
         }
-        renderRow={(candidate) => (
-          <CandidateCard
-            candidate={candidate}
-            onPress={() => navigation.navigate("CandidateDetail", { candidateId: candidate.id })}
-          />
-        )}
+        renderRow={renderCandidate}
         emptyState={
           hasFilters ? (
             <NoMatchState onClear={clearFilters} />

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import {
   AddButton,
@@ -44,6 +44,16 @@ export function InterviewsScreen({ navigation, route }) {
   const periodOptions =
     initialPeriod === "all" ? [ALL_PERIODS_OPTION, ...PERIOD_OPTIONS] : PERIOD_OPTIONS;
   const openForm = () => navigation.navigate("InterviewForm");
+  const renderInterview = useCallback(
+    (interview) => (
+      <InterviewCard
+        interview={interview}
+        showDate={false}
+        onPress={() => navigation.navigate("InterviewDetail", { interviewId: interview.id })}
+      />
+    ),
+    [navigation],
+  );
 
   function selectPeriod(selectedPeriod) {
     setPeriod(selectedPeriod);
@@ -71,13 +81,7 @@ export function InterviewsScreen({ navigation, route }) {
           </>
         }
         getSectionTitle={(interview) => formatDayHeading(getDateString(interview.startsAt))}
-        renderRow={(interview) => (
-          <InterviewCard
-            interview={interview}
-            showDate={false}
-            onPress={() => navigation.navigate("InterviewDetail", { interviewId: interview.id })}
-          />
-        )}
+        renderRow={renderInterview}
         emptyState={
           hasFilters ? (
             <NoMatchState onClear={clearFilters} />

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import {
   AddButton,
@@ -55,12 +55,23 @@ export function SubmissionsScreen({ navigation, route }) {
   const { filters, hasFilters, updateFilters, clearFilters } = useFilters(route.params);
   const query = useSubmissionList(filters);
   const { data: home } = useHome();
-  const { changeStatus, recordFollowUp } = useSubmissionActions();
+  const { changeStatus } = useSubmissionActions();
   const [sheetSubmission, setSheetSubmission] = useState(null);
   const today = getDateString(new Date(), timeZone);
   const hasNoSubmissions = query.isSuccess && query.rows.length === 0 && !hasFilters;
   const openForm = () =>
     navigation.navigate("SubmissionForm", { candidateId: filters.candidateId });
+  const renderSubmission = useCallback(
+    (submission) => (
+      <SubmissionRow
+        submission={submission}
+        showFollowUp={filters.isQuiet}
+        onPress={() => navigation.navigate("SubmissionDetail", { submissionId: submission.id })}
+        onOpenStatuses={setSheetSubmission}
+      />
+    ),
+    [filters.isQuiet, navigation],
+  );
 
   return (
     <Screen
@@ -81,15 +92,7 @@ export function SubmissionsScreen({ navigation, route }) {
         getSectionTitle={({ submittedAt }) =>
           formatDayHeading(getDateString(submittedAt, timeZone), today)
         }
-        renderRow={(submission) => (
-          <SubmissionRow
-            submission={submission}
-            onPress={() => navigation.navigate("SubmissionDetail", { submissionId: submission.id })}
-            onChangeStatus={changeStatus}
-            onOpenStatuses={setSheetSubmission}
-            onFollowUp={filters.isQuiet ? recordFollowUp : undefined}
-          />
-        )}
+        renderRow={renderSubmission}
         emptyState={
           <NoSubmissionsState filters={filters} onClear={clearFilters} onAdd={openForm} />
         }

@@ -1,15 +1,18 @@
 import { QueryClientProvider, useQuery } from "@tanstack/react-query";
 import { act, render } from "@testing-library/react-native";
 import { AxiosError } from "axios";
+import { Provider as StoreProvider } from "react-redux";
 
 import { createCredentials } from "../../../api/credentials";
 import { setCredentials } from "../../../api/httpClient";
 import { createQueryClient } from "../../../api/queryClient";
 import { configureTransport } from "../../../api/transport";
+import { createStore } from "../../../redux/store";
 import { ServicesContext } from "../../../services";
 import { LiveUpdatesProvider } from "./LiveUpdatesProvider";
 
 let streamController;
+let writeQueue;
 
 function sendEvent(name, data = {}) {
   const text = `event: ${name}\ndata: ${JSON.stringify(data)}\n\n`;
@@ -39,13 +42,16 @@ function RankingsQuery({ queryFn }) {
 async function renderProvider(handleStreamRequest, handleRankingsRequest = async () => []) {
   const fetchStream = jest.fn(handleStreamRequest);
   const fetchRankings = jest.fn(handleRankingsRequest);
+  const store = createStore({ offlineData: { getQueue: () => writeQueue } });
   render(
     <ServicesContext value={{ apiUrl: "https://api.example.com", fetchStream }}>
-      <QueryClientProvider client={createQueryClient()}>
-        <LiveUpdatesProvider>
-          <RankingsQuery queryFn={fetchRankings} />
-        </LiveUpdatesProvider>
-      </QueryClientProvider>
+      <StoreProvider store={store}>
+        <QueryClientProvider client={createQueryClient()}>
+          <LiveUpdatesProvider>
+            <RankingsQuery queryFn={fetchRankings} />
+          </LiveUpdatesProvider>
+        </QueryClientProvider>
+      </StoreProvider>
     </ServicesContext>,
   );
   await advanceTime(0);
@@ -55,6 +61,7 @@ async function renderProvider(handleStreamRequest, handleRankingsRequest = async
 
 beforeEach(() => {
   jest.useFakeTimers();
+  writeQueue = { waitForDrain: jest.fn() };
   const onRevoke = () => setCredentials(null);
   setCredentials(createCredentials({ accessToken: "access", refreshToken: "refresh", onRevoke }));
 });
@@ -82,6 +89,27 @@ it("refetches twice for a burst of ten events", async () => {
   await advanceTime(1000);
 
   expect(fetchRankings).toHaveBeenCalledTimes(2);
+});
+
+it("defers the refetch for an event until the write queue has drained", async () => {
+  const { fetchRankings } = await renderProvider(openStream);
+  writeQueue.waitForDrain.mockReturnValue(new Promise((resolve) => setTimeout(resolve, 5000)));
+
+  sendEvent("change", { topics: ["submissions"] });
+
+  await advanceTime(4000);
+  expect(fetchRankings).not.toHaveBeenCalled();
+  await advanceTime(2000);
+  expect(fetchRankings).toHaveBeenCalledTimes(1);
+});
+
+it("does not refetch a list of six pages for an event", async () => {
+  const { fetchRankings } = await renderProvider(openStream, async () => ({ pages: Array(6) }));
+
+  sendEvent("change", { topics: ["submissions"] });
+  await advanceTime(1000);
+
+  expect(fetchRankings).not.toHaveBeenCalled();
 });
 
 it("refetches a query whose first load started before the stream connected", async () => {

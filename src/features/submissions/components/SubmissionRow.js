@@ -13,6 +13,7 @@ import {
   Touchable,
 } from "../../../components";
 import { useCurrentUser } from "../../session";
+import { useSubmissionActions } from "../hooks/useSubmissionActions";
 import { canEditSubmission, SUBMISSION_STATUSES } from "../lib/submissionStatuses";
 import { SubmissionCard } from "./SubmissionCard";
 
@@ -42,14 +43,15 @@ function SwipeAction({ status, onPress }) {
 }
 
 /** A row of the history. A swipe offers three statuses, and its button calls `onOpenStatuses`. */
-export function SubmissionRow({ submission, onPress, onChangeStatus, onOpenStatuses, onFollowUp }) {
+export function SubmissionRow({ submission, showFollowUp, onPress, onOpenStatuses }) {
+  const { changeStatus, recordFollowUp } = useSubmissionActions();
   const canEdit = canEditSubmission(submission, useCurrentUser());
   const swipeableRef = useRef(null);
   const [isRevealed, setIsRevealed] = useState(false);
 
   function selectStatus(status) {
     swipeableRef.current.close();
-    onChangeStatus(submission, status);
+    changeStatus(submission, status);
   }
 
   // A closed row renders no actions, so that a screen reader does not reach them.
@@ -71,13 +73,13 @@ export function SubmissionRow({ submission, onPress, onChangeStatus, onOpenStatu
       onPress={() => onOpenStatuses(submission)}
     />
   );
-  const followUpButton = onFollowUp && (
+  const followUpButton = showFollowUp && (
     <>
       <Divider />
       <TextButton
         label="Followed up"
         aria-label={`Followed up: ${description}`}
-        onPress={() => onFollowUp(submission)}
+        onPress={() => recordFollowUp(submission)}
       />
     </>
   );

@@ -85,7 +85,7 @@ export function useRecordList(resource, listFilters = {}, queryOptions = {}) {
 }
 
 /**
- * One record, with its queued writes applied. It opens from any cached list that has it.
+ * One record, with its queued writes applied. It opens from its newest cached version.
  * @param {Resource} resource
  */
 export function useRecord(resource, id) {
@@ -110,11 +110,12 @@ export function useRecord(resource, id) {
     queryFn: fetchRecord,
     enabled: Boolean(id) && !isLocalOnly,
   });
-  const listedRecord = useMemo(
-    () => readCachedRecords(queryClient, resource.name).records.find((row) => row.id === id),
-    [id, queryClient, resource],
-  );
-  const serverRecord = query.data ?? listedRecord;
+  const { data: detailRecord, dataUpdatedAt } = query;
+  const serverRecord = useMemo(() => {
+    if (!id) return undefined;
+    const newerRecords = readCachedRecords(queryClient, resource.name, dataUpdatedAt).records;
+    return newerRecords.find((row) => row.id === id) ?? detailRecord;
+  }, [dataUpdatedAt, detailRecord, id, queryClient, resource]);
   const record = useMemo(() => {
     const serverRecords = serverRecord ? [serverRecord] : [];
     return buildQueuedRecords(writes, resource.name, serverRecords)[0] ?? serverRecord;

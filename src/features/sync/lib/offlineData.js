@@ -4,7 +4,7 @@ import { writeQueueChanged } from "../../../redux/writeQueueSlice";
 import { sendWrite } from "../api/writeApi";
 import { CACHE_PREFIX } from "./boundedStorage";
 import { createPersistedCache } from "./persistedCache";
-import { cacheAcceptedRecord } from "./recordCache";
+import { cacheAcceptedRecords } from "./recordCache";
 import { createWriteQueue } from "./writeQueue";
 import { createWriteStorage } from "./writeStorage";
 
@@ -31,9 +31,13 @@ export function createOfflineData({ queryClient, storage, createId, resources })
     return storage.removeEntries(CACHE_PREFIX);
   }
 
-  function handleAccept(write, record) {
-    const resource = resources.find(({ name }) => name === write.resourceName);
-    cacheAcceptedRecord(queryClient, resource, record, user);
+  function handleAccept(results) {
+    for (const resource of resources) {
+      const records = results
+        .filter(({ write }) => write.resourceName === resource.name)
+        .map(({ record }) => record);
+      if (records.length > 0) cacheAcceptedRecords(queryClient, resource, records, user);
+    }
     return cache.waitForFlush();
   }
 

@@ -4,7 +4,10 @@ import { createHeadlessDevice, flushPromises } from "../../../../dev/testing/hea
 import { createTestResource, installWriteServer } from "../../../../dev/testing/writeServer";
 import { httpClient } from "../../../api/httpClient";
 import { signOut, updateCurrentUser } from "../../session/lib/sessionLifecycle";
+import { buildQueuedRecords } from "./queuedWrites";
+import { readCachedRecords } from "./recordCache";
 import { createRecord, discardWrite, retryWrite, updateRecord } from "./writeActions";
+import { getFixRoute } from "./writeLabels";
 
 const [candidates, submissions, interviews] = ["candidates", "submissions", "interviews"].map(
   createTestResource,
@@ -141,6 +144,48 @@ describe("write queue", () => {
     expect(device.getWrites()).toEqual([]);
   });
 
+  it("corrects a refused create on retryWrite with an edit that was queued behind it", async () => {
+    await device.setOnline(false);
+    const id = await saveCandidate({ rate: 900 });
+    await device.dispatch(updateRecord(candidates, { id }, { rate: 90 }));
+    await device.setOnline(true);
+
+    await device.dispatch(retryWrite(device.getWrites()[0]));
+
+    expect(server.rowsById.get(id)).toMatchObject({ rate: 90 });
+  });
+
+  it("offers the form for a submission whose requirement is no longer available", async () => {
+    const id = await device.dispatch(createRecord(submissions, { requirementId: "unassigned" }));
+
+    const writes = device.getWrites();
+
+    expect(getFixRoute(writes[0])).toEqual(["SubmissionForm", { submissionId: id }]);
+    expect(buildQueuedRecords(writes, "submissions", [])).toMatchObject([{ syncState: "refused" }]);
+  });
+
+  it("shows no row for a reassigned candidate that has two queued edits", async () => {
+    await device.setOnline(false);
+    const record = { id: device.services.crypto.createId() };
+    for (const rate of [70, 80]) await device.dispatch(updateRecord(candidates, record, { rate }));
+
+    await device.setOnline(true);
+
+    expect(buildQueuedRecords(device.getWrites(), "candidates", [])).toEqual([]);
+  });
+
+  it("publishes writes that are accepted in quick succession as one change", async () => {
+    await device.setOnline(false);
+    for (let index = 0; index < 20; index += 1) await saveCandidate();
+    const handleChange = jest.fn();
+    device.store.subscribe(handleChange);
+
+    await device.setOnline(true);
+
+    expect(device.getWrites()).toEqual([]);
+    expect(handleChange).toHaveBeenCalledTimes(1);
+  });
+
   it("discards a refused create together with the writes that need it", async () => {
     const candidateId = await saveCandidate({ rate: 900 });
     await device.dispatch(createRecord(submissions, { candidateId }));
@@ -213,6 +258,35 @@ describe("persisted cache", () => {
 
     expect(device.queryClient.getQueryData(LIST_KEY)).toMatchObject(buildListData([FIELDS]));
     expect(device.getWrites()).toEqual([]);
+  });
+
+  it("keeps an accepted write stored until its cached record is stored", async () => {
+    await cacheQuery(LIST_KEY, buildListData([]));
+    await saveCandidate();
+    await device.setOnline(false);
+
+    await device.launchApp();
+
+    expect(device.getWrites()).toMatchObject([{ fields: FIELDS }]);
+  });
+
+  it("reads a record from a list that was loaded after its detail", async () => {
+    const detailLoadedAtMs = Date.now();
+    await cacheQuery(["candidates", "detail", "1"], { id: "1", rate: 60 });
+    await cacheQuery(LIST_KEY, buildListData([{ id: "1", rate: 80 }]));
+
+    const { records } = readCachedRecords(device.queryClient, "candidates", detailLoadedAtMs);
+
+    expect(records).toEqual([{ id: "1", rate: 80 }]);
+  });
+
+  it("evicts a prefetched list after newer queries", async () => {
+    const prefetchKey = ["prefetch", "candidates", {}];
+    await cacheQuery(prefetchKey, buildListData([]));
+
+    for (const index of [0, 1, 2, 3]) await cacheQuery(["large", index], "x".repeat(400_000));
+
+    expect(device.queryClient.getQueryData(prefetchKey)).toBeDefined();
   });
 
   it("ignores a list response that was requested before a write was accepted", async () => {

@@ -1,7 +1,9 @@
 import { experimental_createQueryPersister } from "@tanstack/query-persist-client-core";
 import { timeoutManager } from "@tanstack/react-query";
 
+import { truncatePages } from "../../../api/usePagedQuery";
 import { createBoundedStorage, MAX_ENTRY_LENGTH } from "./boundedStorage";
+import { isPrefetchQuery } from "./recordCache";
 
 // Increment this when a release cannot render the responses that an earlier release cached.
 const CACHE_VERSION = 1;
@@ -13,8 +15,7 @@ const KEY_PREFIX = "query";
 function serializeQuery({ state: { data, dataUpdatedAt }, ...identity }) {
   const entry = { ...identity, state: { data, dataUpdatedAt } };
   while (entry.state.data?.pages?.length > 1 && JSON.stringify(entry).length > MAX_ENTRY_LENGTH) {
-    const { pages, pageParams } = entry.state.data;
-    entry.state.data = { pages: pages.slice(0, -1), pageParams: pageParams.slice(0, -1) };
+    entry.state.data = truncatePages(data, entry.state.data.pages.length - 1);
   }
   return entry;
 }
@@ -30,18 +31,23 @@ export function createPersistedCache({ queryClient, storage, createId, user }) {
   let scheduledFlush = null;
 
   const findQuery = (key) => queryCache.get(key.slice(`${KEY_PREFIX}-`.length));
-  const isInUse = (key) => findQuery(key)?.getObserversCount() > 0;
 
-  function removeUnusedQuery(key) {
+  // A prefetched list has no observer, and offline work depends on it.
+  function isInUse(key) {
     const query = findQuery(key);
-    if (query && !isInUse(key)) queryCache.remove(query);
+    return Boolean(query) && (query.getObserversCount() > 0 || isPrefetchQuery(query));
+  }
+
+  function removeUnobservedQuery(key) {
+    const query = findQuery(key);
+    if (query?.getObserversCount() === 0) queryCache.remove(query);
   }
 
   const boundedStorage = createBoundedStorage({
     storage,
     createId,
     isInUse,
-    onEvict: removeUnusedQuery,
+    onEvict: removeUnobservedQuery,
   });
   const persister = experimental_createQueryPersister({
     storage: boundedStorage,
@@ -72,7 +78,7 @@ export function createPersistedCache({ queryClient, storage, createId, user }) {
     if (query.options.gcTime !== Infinity) return;
     const key = `${KEY_PREFIX}-${query.queryHash}`;
     // An open form keeps its record until it closes.
-    if (type === "observerRemoved" && isAccessLost(query)) removeUnusedQuery(key);
+    if (type === "observerRemoved" && isAccessLost(query)) removeUnobservedQuery(key);
     if (type === "removed" || action?.type === "success" || (action && isAccessLost(query))) {
       changedKeys.add(key);
       scheduledFlush ??= flushChanges();

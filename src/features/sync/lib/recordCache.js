@@ -6,6 +6,7 @@
 export const getListKey = (resourceName) => [resourceName, "list"];
 export const getDetailKey = (resourceName, id) => [resourceName, "detail", id];
 export const getPrefetchKey = (resourceName) => ["prefetch", resourceName];
+export const isPrefetchQuery = (query) => query.queryKey[0] === "prefetch";
 
 function findLoadedQueries(queryClient, queryKey) {
   const predicate = (query) => query.state.data !== undefined;
@@ -27,13 +28,13 @@ function isCompleteList({ queryKey, state: { data } }) {
 }
 
 /**
- * Returns the newest cached version of each record. `isComplete` is true when they are all that the
- * server had.
+ * Returns the newest version of each record in the queries that were loaded after `loadedAfterMs`.
+ * `isComplete` is true when they are all that the server had.
  */
-export function readCachedRecords(queryClient, resourceName) {
+export function readCachedRecords(queryClient, resourceName, loadedAfterMs = 0) {
   const details = findLoadedQueries(queryClient, [resourceName, "detail"]);
   const queries = [...details, ...findLoadedLists(queryClient, resourceName)]
-    .filter((query) => query.state.error?.status !== 404)
+    .filter(({ state }) => state.dataUpdatedAt > loadedAfterMs && state.error?.status !== 404)
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
   // A record that is only in queries older than a complete list was deleted or reassigned.
   const completeIndex = queries.findIndex(isCompleteList);
@@ -81,17 +82,15 @@ function updateCachedLists(queryClient, resourceName, getNextRows) {
   }
 }
 
-/** Puts the `record` that the server returned for a write into its detail and its lists. */
-export function cacheAcceptedRecord(queryClient, resource, record, user) {
+/** Puts the `records` that the server returned for writes into their details and their lists. */
+export function cacheAcceptedRecords(queryClient, resource, records, user) {
   const { name } = resource;
-  const detailKey = getDetailKey(name, record.id);
-  // A response that was requested before the write would undo it on screen.
-  for (const queryKey of [getListKey(name), getPrefetchKey(name), detailKey]) {
-    queryClient.cancelQueries({ queryKey });
-  }
-  queryClient.setQueryData(detailKey, record);
+  // A response that was requested before a write would undo it on screen.
+  queryClient.cancelQueries({ queryKey: [name] });
+  queryClient.cancelQueries({ queryKey: getPrefetchKey(name) });
+  for (const record of records) queryClient.setQueryData(getDetailKey(name, record.id), record);
   updateCachedLists(queryClient, name, (rows, filters) =>
-    mergeRecords(rows, [record], { resource, filters, user }),
+    mergeRecords(rows, records, { resource, filters, user }),
   );
 }
 

@@ -1,10 +1,12 @@
-import { focusManager, onlineManager, timeoutManager } from "@tanstack/react-query";
+import { focusManager, noop, onlineManager, timeoutManager } from "@tanstack/react-query";
 
 import { ApiError } from "../../../api/ApiError";
 import { iterateSendableWrites } from "./queuedWrites";
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
+// Publishing takes time in proportion to the queue and the cached lists, so a drain does it in batches.
+const PUBLISH_INTERVAL_MS = 500;
 
 function isRefusal(error) {
   // A 401 concerns the session, and says nothing about the write.
@@ -16,8 +18,8 @@ function isRefusal(error) {
  * @param {object} options
  * @param {import("./queuedWrites").QueuedWrite[]} options.storedWrites
  * @param {(write: object) => Promise<object>} options.sendWrite Resolves to the server's record.
- * @param {(write: object, record: object) => Promise<void>} options.onAccept Caches the record
- *   synchronously, and resolves when that cache is stored.
+ * @param {(results: { write: object, record: object }[]) => Promise<void>} options.onAccept Caches
+ *   the records synchronously, and resolves when that cache is stored.
  * @param {(topics: string[]) => void} options.onIdle Receives the topics of the answered writes.
  */
 export function createWriteQueue({
@@ -36,15 +38,31 @@ export function createWriteQueue({
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimer;
   let unsubscribeFunctions = [];
+  const unpublishedResults = [];
+  let publishedAtMs = 0;
+
+  function cacheResults(results) {
+    // A stored write outlives the unstored cache. If it remains, its replay changes nothing.
+    onAccept(results)
+      .then(() => isStopped || writeStorage.removeWrites(results.map(({ write }) => write)))
+      .catch(noop);
+  }
+
+  function publishState() {
+    if (isStopped) return;
+    if (unpublishedResults.length > 0) cacheResults(unpublishedResults.splice(0));
+    if (writes.length === 0) retryReason = null;
+    onChange({ writes, retryReason });
+    publishedAtMs = Date.now();
+  }
 
   function setWrites(nextWrites) {
     writes = nextWrites;
-    if (writes.length === 0) retryReason = null;
-    if (!isStopped) onChange({ writes, retryReason });
+    publishState();
   }
 
-  function dropWrite({ sequence }) {
-    setWrites(writes.filter((write) => write.sequence !== sequence));
+  function omitWrite({ sequence }) {
+    return writes.filter((write) => write.sequence !== sequence);
   }
 
   async function replaceWrite(nextWrite) {
@@ -55,12 +73,9 @@ export function createWriteQueue({
   }
 
   function acceptWrite(write, record) {
-    if (isStopped) return;
-    // The stored write outlives the unstored cache. If it remains, its replay changes nothing.
-    onAccept(write, record)
-      .then(() => isStopped || writeStorage.removeWrite(write))
-      .catch(() => {});
-    dropWrite(write);
+    writes = omitWrite(write);
+    unpublishedResults.push({ write, record });
+    if (Date.now() - publishedAtMs >= PUBLISH_INTERVAL_MS) publishState();
   }
 
   /** Rejects when `write` must be sent again. */
@@ -80,7 +95,6 @@ export function createWriteQueue({
   function scheduleRetry(error) {
     if (isStopped) return;
     retryReason = error.message;
-    setWrites(writes);
     // Jitter spreads the retries of all devices after an outage.
     retryTimer = timeoutManager.setTimeout(sendWrites, retryDelayMs * (0.5 + Math.random() / 2));
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
@@ -103,6 +117,7 @@ export function createWriteQueue({
       scheduleRetry(error);
     }
     activeDrain = null;
+    publishState();
     if (topics.size > 0 && !isStopped) onIdle([...topics]);
   }
 
@@ -122,6 +137,8 @@ export function createWriteQueue({
   return {
     sendWrites,
     replaceWrite,
+    /** Resolves when no write is being sent. */
+    waitForDrain: async () => activeDrain,
 
     /** Resolves once `newWrite` is stored. */
     async enqueueWrite(newWrite) {
@@ -133,8 +150,8 @@ export function createWriteQueue({
     },
 
     async discardWrite(write) {
-      await writeStorage.removeWrite(write);
-      dropWrite(write);
+      await writeStorage.removeWrites([write]);
+      setWrites(omitWrite(write));
     },
 
     startSending() {
@@ -142,7 +159,7 @@ export function createWriteQueue({
         onlineManager.subscribe(handleAvailabilityChange),
         focusManager.subscribe(handleAvailabilityChange),
       ];
-      setWrites(writes);
+      publishState();
       sendWrites();
     },
 

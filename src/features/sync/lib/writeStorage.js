@@ -12,6 +12,7 @@ const UNREADABLE_WRITE = {
 /** Stores each queued write of `userId` as its own item, so a save costs the same in any queue. */
 export function createWriteStorage(storage, userId) {
   const prefix = `write/${userId}/`;
+  const getItemName = (write) => prefix + write.sequence;
   return {
     async loadWrites() {
       const entries = await storage.listEntries(prefix);
@@ -24,7 +25,7 @@ export function createWriteStorage(storage, userId) {
     },
 
     async saveWrite(write) {
-      const storeItem = () => storage.setItem(prefix + write.sequence, write);
+      const storeItem = () => storage.setItem(getItemName(write), write);
       try {
         // When storage is full, the cache makes room: it can be refetched, and a write cannot.
         await storeItem().catch(() => storage.removeEntries(CACHE_PREFIX).then(storeItem));
@@ -35,7 +36,7 @@ export function createWriteStorage(storage, userId) {
       }
     },
 
-    removeWrite: (write) => storage.removeItem(prefix + write.sequence),
+    removeWrites: (writes) => storage.removeItems(writes.map(getItemName)),
     removeAllWrites: () => storage.removeEntries(prefix),
   };
 }
