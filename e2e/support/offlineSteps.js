@@ -1,9 +1,18 @@
+import { setTimeout } from "node:timers/promises";
+
 import { expect } from "@playwright/test";
 
 import { nodeCrypto } from "../../dev/testing/nodeCrypto";
 
 export function isApiUrl(url) {
   return url.port === process.env.E2E_API_PORT;
+}
+
+export function delayApiRequests(app, delayMs) {
+  return app.page.route(isApiUrl, async (route) => {
+    await setTimeout(delayMs);
+    await route.continue();
+  });
 }
 
 export async function fillCandidateForm(app, fullName) {
