@@ -8,6 +8,7 @@ export function createFakeSystem(controls) {
   return {
     appVersion: appConfig.expo.version,
     buildVersion: "preview",
+    hideSplashScreen() {},
     setColorScheme() {},
     subscribeToUncaughtErrors(listener) {
       errorListeners.add(listener);

@@ -18,9 +18,9 @@ export function App({ services }) {
   const [{ queryClient, store, offlineData }] = useState(() => createRuntime(services));
   useEffect(() => connectQueryManagers(services.network), [services]);
   useEffect(() => {
-    store.dispatch(restoreSession());
+    store.dispatch(restoreSession()).finally(services.system.hideSplashScreen);
     return offlineData.closeData;
-  }, [offlineData, store]);
+  }, [offlineData, services, store]);
 
   return (
     <GestureHandlerRootView>

@@ -1,11 +1,16 @@
 import { nativeApplicationVersion, nativeBuildVersion } from "expo-application";
+import * as SplashScreen from "expo-splash-screen";
 import { Appearance } from "react-native";
 
 const REPORT_TIMEOUT_MS = 1500;
 
+// The splash screen stays until the stored session is restored.
+SplashScreen.preventAutoHideAsync();
+
 export const system = {
   appVersion: nativeApplicationVersion,
   buildVersion: nativeBuildVersion,
+  hideSplashScreen: () => SplashScreen.hide(),
 
   /** Sets the scheme of native views, such as pickers. `colorScheme` null follows the phone. */
   setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme ?? "unspecified"),
