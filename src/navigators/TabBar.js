@@ -1,12 +1,15 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing, useTheme } from "../assets/theme";
 import { AppText, Icon, Touchable } from "../components";
 import { CenterButton } from "./CenterButton";
 import { getDestination } from "./workspaces";
 
+const NARROW_WINDOW_WIDTH = 360;
+
 function TabButton({ routeName, isSelected, onPress }) {
   const { label, icon } = getDestination(routeName);
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const color = isSelected ? "accent" : "muted";
   return (
     <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
@@ -16,7 +19,7 @@ function TabButton({ routeName, isSelected, onPress }) {
         color={color}
         numberOfLines={1}
         allowFontScaling={false}
-        style={styles.label}
+        style={[styles.label, isNarrow && styles.narrowLabel]}
       >
         {label}
       </AppText>
@@ -52,5 +55,6 @@ const styles = StyleSheet.create({
   tabList: { flexDirection: "row" },
   tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: spacing.sm },
   label: { fontSize: 11, fontWeight: "600", maxWidth: 90, marginHorizontal: -spacing.sm },
+  narrowLabel: { fontSize: 10, letterSpacing: -0.2 },
   centerGap: { width: 64 },
 });
