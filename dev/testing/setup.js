@@ -21,13 +21,6 @@ jest.mock("@expo/vector-icons/Ionicons", () => "Ionicons");
 jest.mock("expo-localization", () => ({
   getCalendars: jest.fn(() => [{ timeZone: process.env.TZ, uses24hourClock: false }]),
 }));
-// The test renderer has no layout, so FlashList gets fixed measurements.
-jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
-  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
-}));
 
 // The preset reports version 1000.0.0, which sends the drawer down its deprecated code path.
 jest

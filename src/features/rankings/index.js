@@ -4,4 +4,4 @@ export { RoleFilter } from "./components/RoleFilter";
 export { ScoreCard } from "./components/ScoreCard";
 export { ScoreRecordCard } from "./components/ScoreRecordCard";
 export { useRankings, useScoreRecords } from "./hooks/useRankingQueries";
-export { formatStanding, hasActivity } from "./lib/rankingLabels";
+export { formatStanding } from "./lib/rankingLabels";
