@@ -4334,7 +4334,6 @@ components:
         officeId:
           type: string
           format: uuid
-          nullable: true
         workDate:
           type: string
           format: date

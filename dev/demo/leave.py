@@ -1,7 +1,7 @@
 from datetime import date, timedelta
 
 from apps.accounts.models import Role, User
-from apps.companies.models import Office
+from apps.companies.models import Office, get_default_working_days
 from apps.leave.dates import is_working_weekday, list_dates
 from apps.leave.models import Holiday, LeaveRequest
 from demo.teams import DemoCompany
@@ -93,7 +93,7 @@ def load_rows(demo: DemoCompany) -> None:
     working_dates = [
         day
         for day in list_dates(demo.today - timedelta(days=100), demo.today + timedelta(days=60))
-        if is_working_weekday(None, day) and day not in holiday_dates
+        if is_working_weekday(get_default_working_days(), day) and day not in holiday_dates
     ]
     today_index = sum(day < demo.today for day in working_dates)
     admins = demo.list_users(Role.ADMIN)

@@ -23,7 +23,7 @@ def get_accounts_home(user: User) -> dict[str, Any]:
     if not user.is_admin:
         return {}
     checklist = Company.objects.values(
-        has_office=Exists(Office.objects.all()),
+        has_office=Exists(Office.objects.filter_visible_rows(user)),
         has_team=Exists(User.objects.exclude(pk=user.pk)),
         has_candidates=Exists(User.objects.filter(candidates__isnull=False)),
     ).get(pk=user.company_id)

@@ -2,6 +2,7 @@ from typing import Self
 from uuid import uuid4
 
 from django.contrib.auth.base_user import AbstractBaseUser
+from django.contrib.postgres.fields import ArrayField
 from django.core.validators import MaxValueValidator
 from django.db import models
 
@@ -22,6 +23,9 @@ RECRUITER_ROLES = (Role.BENCH_SALES, Role.TECH_RECRUITER)
 class UserQuerySet(models.QuerySet["User"]):
     def filter_visible_rows(self, user: "User") -> Self:
         return self.filter(company_id=user.company_id)
+
+    def filter_can_sign_in(self) -> Self:
+        return self.filter(active=True, invited_at=None)
 
 
 class User(CompanyModel, AbstractBaseUser):
@@ -60,9 +64,32 @@ class User(CompanyModel, AbstractBaseUser):
     def is_support(self) -> bool:
         return self.role == Role.SUPPORT
 
+    @property
+    def can_sign_in(self) -> bool:
+        return self.active and self.invited_at is None
+
     def lock_and_reload(self) -> None:
         """Lock the row until the transaction ends, and read its current values."""
         self.refresh_from_db(from_queryset=User.objects.select_for_update(no_key=True))
+
+
+class PastSchedule(CompanyModel):
+    """The schedule that a user had on the work dates before `replaced_on`."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="past_schedules", db_index=False)
+    replaced_on = models.DateField()
+    office = models.ForeignKey(Office, models.PROTECT, null=True, related_name="+", db_index=False)
+    working_days = ArrayField(models.PositiveSmallIntegerField())
+    can_sign_in = models.BooleanField()
+
+    class Meta(CompanyModel.Meta):
+        ordering = ["replaced_on"]
+        constraints = [
+            *CompanyModel.Meta.constraints,
+            models.UniqueConstraint(
+                name="past_schedule_unique", fields=["company", "user", "replaced_on"]
+            ),
+        ]
 
 
 class Session(CompanyModel):

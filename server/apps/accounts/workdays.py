@@ -33,10 +33,14 @@ def get_workday(office: Office, work_date: date) -> Workday:
     last_minute = office.workday_end_time.replace(second=0, microsecond=0)
     crosses_midnight = office.workday_end_time < office.late_threshold_time
     end_date = work_date + ONE_DAY if crosses_midnight else work_date
+    # When a clock change repeats the last minute, the work day includes its second occurrence.
+    last_minute_at = max(
+        create_instant(office, end_date, last_minute.replace(fold=fold)) for fold in (0, 1)
+    )
     return Workday(
         work_date,
         due_at=create_instant(office, work_date, office.late_threshold_time),
-        ends_at=create_instant(office, end_date, last_minute) + timedelta(minutes=1),
+        ends_at=last_minute_at + timedelta(minutes=1),
     )
 
 

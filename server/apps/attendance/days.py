@@ -1,16 +1,18 @@
 """The status of each user on each date. Calendars, team views, reports and exports all use it."""
 
+from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from django.db import models
-from django.db.models import Max, prefetch_related_objects
+from django.db.models import prefetch_related_objects
 from django.utils import timezone
 
-from apps.accounts.models import User
-from apps.accounts.workdays import Workday, find_workday, get_schedule_office
+from apps.accounts.models import PastSchedule, User
+from apps.accounts.schedules import find_schedule
+from apps.accounts.workdays import ONE_DAY, Workday, find_workday, get_schedule_office
 from apps.attendance.models import Attendance
 from apps.companies.periods import add_months
 from apps.leave.dates import is_working_weekday, list_dates
@@ -28,7 +30,7 @@ class DayStatus(models.TextChoices):
     # The current work day, after and before the late threshold.
     NOT_CHECKED_IN = "not_checked_in", "Not checked in"
     NOT_DUE = "not_due", "Not due yet"
-    # A future date, or a past one on which the user could not check in.
+    # A future date, or one on which the user could not check in.
     UNTRACKED = "untracked", "No record"
 
 
@@ -89,20 +91,19 @@ class DayResolver:
             for leave in leave_requests.filter_overlapping(start_date, end_date)
             for day in list_dates(leave.start_date, leave.end_date)
         }
-        self.holiday_names: dict[tuple[UUID | None, date], str] = {
+        self.holiday_names = {
             (holiday.office_id, holiday.date): holiday.name
             for holiday in Holiday.objects.filter(date__range=date_range)
         }
-        deactivated_ids = [user.id for user in users if not user.active]
-        self.last_work_dates = dict(
-            Attendance.objects.filter(user_id__in=deactivated_ids)
-            .values_list("user_id")
-            .annotate(Max("work_date"))
-        )
+        self.past_schedules: dict[UUID, list[PastSchedule]] = defaultdict(list)
+        schedules = PastSchedule.objects.filter(user_id__in=user_ids, replaced_on__gte=start_date)
+        for schedule in schedules.select_related("office"):
+            self.past_schedules[schedule.user_id].append(schedule)
 
     def resolve_day(self, user: User, work_date: date) -> AttendanceDay:
-        holiday_name = self.holiday_names.get((user.office_id, work_date))
-        is_working_day = not holiday_name and is_working_weekday(user.office, work_date)
+        office, working_days, _ = find_schedule(user, self.past_schedules[user.id], work_date)
+        holiday_name = self.holiday_names.get((office.id, work_date)) if office else None
+        is_working_day = not holiday_name and is_working_weekday(working_days, work_date)
         leave = self.leave_requests.get((user.id, work_date)) if is_working_day else None
         day = AttendanceDay(work_date, self.rows.get((user.id, work_date)), leave, holiday_name)
         if day.attendance:
@@ -117,16 +118,20 @@ class DayResolver:
 
     def get_status_without_check_in(self, user: User, work_date: date) -> DayStatus:
         workday = self.current_workdays[user.office_id]
-        last_date = (
-            workday.work_date if user.active else self.last_work_dates.get(user.id, date.min)
-        )
-        if work_date > last_date:
-            return DayStatus.UNTRACKED
-        if work_date == workday.work_date:
-            return DayStatus.NOT_CHECKED_IN if workday.is_late(self.now) else DayStatus.NOT_DUE
-        if user.office and work_date > find_workday(user.office, user.created_at).work_date:
+        if work_date < workday.work_date and self.was_check_in_required(user, work_date):
             return DayStatus.ABSENT
+        if work_date == workday.work_date and user.can_sign_in:
+            return DayStatus.NOT_CHECKED_IN if workday.is_late(self.now) else DayStatus.NOT_DUE
         return DayStatus.UNTRACKED
+
+    def was_check_in_required(self, user: User, work_date: date) -> bool:
+        """Return whether `user` could check in from the start of `work_date` to its end."""
+        past_schedules = self.past_schedules[user.id]
+        return (
+            find_schedule(user, past_schedules, work_date - ONE_DAY).can_check_in
+            and find_schedule(user, past_schedules, work_date).can_check_in
+            and work_date > find_workday(get_schedule_office(user), user.created_at).work_date
+        )
 
 
 def list_attendance_days(

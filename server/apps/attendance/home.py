@@ -30,7 +30,7 @@ class AttendanceHomeSerializer(ApiSerializer):
 
 
 def get_team_fields() -> dict[str, Any]:
-    active_users = User.objects.filter(active=True)
+    active_users = User.objects.filter_can_sign_in()
     workdays = find_current_workdays(list(active_users.distinct("office_id")), timezone.now())
     is_current_row = Q()
     for office_id, workday in workdays.items():

@@ -17,8 +17,8 @@ class AttendanceStatus(models.TextChoices):
 
 class Attendance(CompanyModel):
     user = models.ForeignKey(User, models.PROTECT, related_name="attendance_rows", db_index=False)
-    # Null once the office is deleted. The row keeps its own time zone and end of the work day.
-    office = models.ForeignKey(Office, models.SET_NULL, null=True, related_name="+", db_index=False)
+    office = models.ForeignKey(Office, models.PROTECT, related_name="+", db_index=False)
+    # The time zone and the end of the work day are copies, because the office's hours can change.
     time_zone = models.CharField(max_length=64)
     work_date = models.DateField()
     workday_ends_at = models.DateTimeField()

@@ -59,7 +59,7 @@ class Company(models.Model):
 
 class OfficeQuerySet(models.QuerySet["Office"]):
     def filter_visible_rows(self, user: Any) -> Self:
-        return self.filter(company_id=user.company_id)
+        return self.filter(company_id=user.company_id, deleted_at=None)
 
 
 class Office(CompanyModel):
@@ -75,6 +75,8 @@ class Office(CompanyModel):
         models.PositiveSmallIntegerField(validators=[MaxValueValidator(6)]),
         default=get_default_working_days,
     )
+    # Deletion is soft, because past attendance depends on the holidays of the office.
+    deleted_at = models.DateTimeField(null=True, editable=False)
 
     objects = OfficeQuerySet.as_manager()
 

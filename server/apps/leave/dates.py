@@ -1,15 +1,12 @@
 from datetime import date, timedelta
 
-from apps.companies.models import Office, get_default_working_days
-
 
 def list_dates(start_date: date, end_date: date) -> list[date]:
     """Return every date of the inclusive range."""
     return [start_date + timedelta(days=index) for index in range((end_date - start_date).days + 1)]
 
 
-def is_working_weekday(office: Office | None, day: date) -> bool:
-    working_days = office.working_days if office else get_default_working_days()
+def is_working_weekday(working_days: list[int], day: date) -> bool:
     return day.isoweekday() % 7 in working_days
 
 

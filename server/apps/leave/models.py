@@ -78,6 +78,12 @@ class LeaveQuerySet(UserRowQuerySet):
     def filter_overlapping(self, start_date: Any, end_date: Any) -> Self:
         return self.filter(start_date__lte=end_date, end_date__gte=start_date)
 
+    def prefetch_schedules(self) -> Self:
+        """Load the rows that count_leave_days reads."""
+        return self.prefetch_related(
+            "user__office__holidays", "user__past_schedules__office__holidays"
+        )
+
     def annotate_overlaps(self) -> Self:
         """Add `overlaps`: the dates that each row shares with a colleague's active request."""
         start_date, end_date = models.OuterRef("start_date"), models.OuterRef("end_date")

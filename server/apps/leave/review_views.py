@@ -12,7 +12,7 @@ from apps.core.serializers import validate_input
 from apps.core.writes import IdempotentCreateMixin
 from apps.leave.filters import ReviewedRequestFilterSet
 from apps.leave.models import RequestStatus
-from apps.leave.reviews import ReviewWorkflow, lock_user
+from apps.leave.reviews import ReviewWorkflow, lock_user_attendance
 from apps.leave.serializers import DecisionSerializer, PendingCountSerializer
 
 
@@ -30,7 +30,7 @@ class ReviewedRequestViewSet(
     def handle_decision(self, status: RequestStatus) -> Response:
         row = self.get_object()
         comment = validate_input(DecisionSerializer, self.request.data)["reviewer_comment"]
-        lock_user(row.user)
+        lock_user_attendance(row.user)
         row.refresh_from_db(fields=["status"])
         self.workflow.record_decision(self.user, row, status, comment)
         if status == RequestStatus.APPROVED:

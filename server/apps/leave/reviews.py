@@ -12,7 +12,7 @@ from apps.notifications.models import NotificationKind
 from apps.notifications.services import notify_users
 
 
-def lock_user(user: User) -> None:
+def lock_user_attendance(user: User) -> None:
     """Serialize the leave and attendance writes of `user` until the transaction ends."""
     User.objects.select_for_update(no_key=True).values("id").get(pk=user.pk)
 

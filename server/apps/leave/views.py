@@ -19,9 +19,7 @@ from apps.leave.services import LEAVE_WORKFLOW, count_days_by_type, request_leav
 
 
 class LeaveViewSet(ReviewedRequestViewSet):
-    queryset = LeaveRequest.objects.select_related("user", "reviewer").prefetch_related(
-        "user__office__holidays"
-    )
+    queryset = LeaveRequest.objects.select_related("user", "reviewer").prefetch_schedules()
     serializer_class = LeaveSerializer
     workflow = LEAVE_WORKFLOW
     ordering = ("-start_date", "-id")

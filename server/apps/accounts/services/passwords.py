@@ -5,6 +5,7 @@ from rest_framework.exceptions import ValidationError
 from apps.accounts.codes import consume_code
 from apps.accounts.errors import IncorrectPasswordError, InvalidCodeError
 from apps.accounts.models import CodePurpose, Session, User
+from apps.accounts.schedules import archive_schedules
 from apps.accounts.services.sign_in import (
     find_active_user,
     get_company_by_code,
@@ -26,6 +27,7 @@ def replace_password(user: User, password: str, kept_session: Session | None = N
     """Store `password`, and revoke the user's codes and every session except `kept_session`."""
     validate_new_password(user, password)
     if user.invited_at is not None:
+        archive_schedules([user])
         publish_change(user.company_id, ["users"])
     user.set_password(password)
     user.invited_at = None

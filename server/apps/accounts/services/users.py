@@ -2,6 +2,7 @@ from typing import Any
 
 from apps.accounts.errors import LastAdminError
 from apps.accounts.models import Role, User, UserQuerySet
+from apps.accounts.schedules import archive_schedules
 from apps.accounts.services.invites import send_invite, validate_new_email
 from apps.accounts.services.sign_in import validate_email_domain
 from apps.accounts.services.targets import build_target_fields
@@ -20,7 +21,7 @@ def lock_company_and_user(user: User) -> None:
 
 def filter_other_admins(user: User) -> UserQuerySet:
     """Return the admins except `user` who can sign in."""
-    return User.objects.filter(role=Role.ADMIN, active=True, invited_at=None).exclude(pk=user.pk)
+    return User.objects.filter_can_sign_in().filter(role=Role.ADMIN).exclude(pk=user.pk)
 
 
 def validate_user_changes(user: User, changes: dict[str, Any]) -> None:
@@ -47,6 +48,8 @@ def build_target_changes(user: User, changes: dict[str, Any]) -> dict[str, Any]:
 def update_user(actor: User, user: User, changes: dict[str, Any]) -> None:
     """Apply `changes`. Call lock_company_and_user and validate_user_changes first."""
     previous_login = (user.email, user.active)
+    if "office" in changes or "active" in changes:
+        archive_schedules([user])
     save_changes(user, {**changes, **build_target_changes(user, changes)})
     if (user.email, user.active) != previous_login:
         # A code that was mailed to the earlier address, or before a deactivation, must not work.

@@ -40,7 +40,7 @@ class AttendanceTimesSerializer(ApiModelSerializer[Attendance]):
 class AttendanceSerializer(AttendanceTimesSerializer):
     company_id = serializers.UUIDField()
     user_id = serializers.UUIDField()
-    office_id = serializers.UUIDField(allow_null=True)
+    office_id = serializers.UUIDField()
 
     class Meta(AttendanceTimesSerializer.Meta):
         fields = [

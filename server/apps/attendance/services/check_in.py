@@ -12,7 +12,7 @@ from apps.attendance.geofence import (
 from apps.attendance.models import Attendance
 from apps.companies.models import Office
 from apps.core.writes import save_changes
-from apps.leave.reviews import lock_user, publish_user_change
+from apps.leave.reviews import lock_user_attendance, publish_user_change
 
 
 def require_office(user: User) -> Office:
@@ -35,7 +35,7 @@ def build_attendance(user: User, office: Office, workday: Workday) -> Attendance
 
 def record_check_in(user: User, position: Position) -> Attendance:
     office = require_office(user)
-    lock_user(user)
+    lock_user_attendance(user)
     now = timezone.now()
     workday = find_workday(office, now)
     if user.attendance_rows.filter(work_date=workday.work_date).exists():
@@ -54,7 +54,7 @@ def record_check_in(user: User, position: Position) -> Attendance:
 
 def record_check_out(user: User, position: Position) -> Attendance:
     office = require_office(user)
-    lock_user(user)
+    lock_user_attendance(user)
     now = timezone.now()
     row = user.attendance_rows.filter(work_date=find_workday(office, now).work_date).first()
     if row is None:

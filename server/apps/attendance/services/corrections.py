@@ -16,7 +16,7 @@ from apps.attendance.models import Attendance, Correction, CorrectionKind
 from apps.attendance.services.check_in import build_attendance, require_office
 from apps.companies.models import Office
 from apps.leave.models import RequestStatus
-from apps.leave.reviews import ReviewWorkflow, lock_user
+from apps.leave.reviews import ReviewWorkflow, lock_user_attendance
 from apps.notifications.models import NotificationKind
 
 CORRECTION_WORKFLOW = ReviewWorkflow(
@@ -63,7 +63,7 @@ def request_correction(user: User, fields: dict[str, Any]) -> Correction:
     work_date = fields["work_date"]
     if work_date > find_workday(office, timezone.now()).work_date:
         raise ValidationError({"workDate": "Choose today or an earlier day."})
-    lock_user(user)
+    lock_user_attendance(user)
     if user.corrections.filter(work_date=work_date, status=RequestStatus.PENDING).exists():
         raise CorrectionPendingError
 

@@ -4,6 +4,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 from apps.accounts.models import User
+from apps.accounts.schedules import archive_schedules
 from apps.accounts.workdays import find_workday, get_workday
 from apps.attendance.errors import OfficeInUseError
 from apps.attendance.models import Attendance
@@ -47,6 +48,8 @@ def create_office(actor: User, fields: dict[str, Any]) -> Office:
 def update_office(office: Office, changes: dict[str, Any]) -> None:
     if "holidays" in changes:
         replace_holidays(office, changes.pop("holidays"))
+    if "working_days" in changes:
+        archive_schedules(office.users.all())
     save_changes(office, changes)
     update_open_workdays(office)
     publish_change(office.company_id, OFFICE_TOPICS)
@@ -56,5 +59,5 @@ def delete_office(office: Office) -> None:
     if user_count := office.users.filter(active=True).count():
         raise OfficeInUseError(context={"userCount": user_count})
     office.users.update(office=None)
-    office.delete()
+    save_changes(office, {"deleted_at": timezone.now()})
     publish_change(office.company_id, [*OFFICE_TOPICS, "users"])

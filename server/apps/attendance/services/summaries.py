@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import date
 from typing import Any
 
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from apps.accounts.models import User
@@ -27,9 +27,9 @@ def build_team_member(user: User) -> dict[str, Any]:
 
 
 def filter_team_members(start_date: date, end_date: date) -> QuerySet[User]:
-    """Return the active users, and the deactivated ones who checked in during the range."""
+    """Return the users who can sign in, and deactivated ones who checked in during the range."""
     rows = Attendance.objects.filter(work_date__range=(start_date, end_date), user__active=False)
-    return User.objects.filter(Q(active=True) | Q(id__in=rows.values("user_id")))
+    return User.objects.filter_can_sign_in() | User.objects.filter(id__in=rows.values("user_id"))
 
 
 def get_attendance_today(user: User) -> dict[str, Any]:
@@ -64,7 +64,7 @@ def list_team_days(work_date: date | None) -> list[dict[str, Any]]:
         day_lists = list_attendance_days(users, work_date, work_date)
         days = {user_id: day_list[0] for user_id, day_list in day_lists.items()}
     else:
-        users = list(User.objects.filter(active=True).order_by("full_name", "id"))
+        users = list(User.objects.filter_can_sign_in().order_by("full_name", "id"))
         days = get_current_days(users)
     return [{**build_team_member(user), "day": days[user.id]} for user in users]
 

@@ -17,6 +17,11 @@ def send_post(user, instant, path, body=None):
         return create_client(user).post(path, body)
 
 
+def send_patch(user, instant, path, body):
+    with time_machine.travel(instant, tick=False):
+        return create_client(user).patch(path, body)
+
+
 def post_check_in(user, instant="2027-02-09T15:30Z", **position):
     return send_post(user, instant, "/attendance/check-in", {**AT_OFFICE, **position})
 

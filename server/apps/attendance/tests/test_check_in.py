@@ -1,9 +1,12 @@
+from datetime import time
+
 import pytest
 import time_machine
 
 from apps.attendance.tests.requests import AT_OFFICE, post_check_in, post_check_out, send_get
 from tests.clients import create_client
 from tests.concurrency import run_concurrently
+from tests.rows import update_row
 
 
 def list_statuses(user, instant):
@@ -46,6 +49,23 @@ def test_night_shift_check_in_after_midnight_is_late_for_the_previous_date(night
 )
 def test_late_threshold_follows_clock_changes(dallas_user, instant, expected_status):
     assert post_check_in(dallas_user, instant).json()["status"] == expected_status
+
+
+@pytest.mark.parametrize(
+    ("check_in_at", "check_out_at", "end_time", "expected_minutes"),
+    [
+        pytest.param("2027-03-14T01:00Z", "2027-03-14T09:00Z", time(5), 480, id="skipped hour"),
+        pytest.param("2027-11-07T00:00Z", "2027-11-07T10:00Z", time(5), 600, id="repeated hour"),
+        pytest.param("2027-11-07T00:00Z", "2027-11-07T07:30Z", time(1, 59), 450, id="repeated end"),
+    ],
+)
+def test_night_shift_across_a_clock_change_counts_elapsed_time(
+    dallas_user, check_in_at, check_out_at, end_time, expected_minutes
+):
+    update_row(dallas_user.office, late_threshold_time=time(19), workday_end_time=end_time)
+    post_check_in(dallas_user, check_in_at)
+
+    assert post_check_out(dallas_user, check_out_at).json()["workedMinutes"] == expected_minutes
 
 
 def test_check_in_uses_server_time(dallas_user):

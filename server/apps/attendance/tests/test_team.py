@@ -65,6 +65,20 @@ def test_not_checked_in_omits_deactivated_users(admin, dallas_user):
     assert list_not_checked_in_names(admin) == ["Dana Whitfield"]
 
 
+def test_not_checked_in_omits_invitees(admin, dallas_user):
+    update_row(dallas_user, invited_at=dallas_user.created_at)
+
+    assert list_not_checked_in_names(admin) == ["Dana Whitfield"]
+
+
+def test_team_month_omits_invitees(admin_client, dallas_user):
+    update_row(dallas_user, invited_at=dallas_user.created_at)
+
+    rows = admin_client.get("/attendance/team-month").json()["results"]
+
+    assert [row["fullName"] for row in rows] == ["Dana Whitfield"]
+
+
 def test_not_checked_in_is_empty_on_a_non_working_day(admin, dallas_user):
     assert list_not_checked_in_names(admin, "2027-02-07T20:00Z") == []
 

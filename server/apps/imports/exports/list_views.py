@@ -88,9 +88,7 @@ class PlacementExportView(ListExportView):
 
 
 class LeaveExportView(ListExportView):
-    queryset = LeaveRequest.objects.select_related("user", "reviewer").prefetch_related(
-        "user__office__holidays"
-    )
+    queryset = LeaveRequest.objects.select_related("user", "reviewer").prefetch_schedules()
     filterset_class = ReviewedRequestFilterSet
     sheet_name = "Leave"
     ordering = ("-start_date", "-id")
