@@ -51,7 +51,7 @@ async def generate_events(stream: Stream) -> AsyncIterator[str]:
                 continue
             stream.has_update.clear()
             topics, stream.pending_topics = stream.pending_topics, set()
-            if topics:
+            if topics and not stream.is_closed:
                 yield format_event("change", {"topics": sorted(topics)})
     finally:
         expiry_timer.cancel()
