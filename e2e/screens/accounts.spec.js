@@ -17,8 +17,10 @@ test("user and profile screens are accessible", async ({ app }) => {
   await app.pressControl(/maya@alder/);
   await app.pressControl(/^Role: /);
   await app.checkScreen("users/role-picker");
-  await app.pressControl(/^Bench Sales Recruiter/, "radio");
+  await app.pressControl(/^Support Specialist/, "radio");
   await app.waitForDialogsToClose();
+  await app.getControl(/^Who takes over/).scrollIntoViewIfNeeded();
+  await app.checkScreen("users/role-handover");
   await app.pressControl("Deactivate user");
   await app.checkScreen("users/handover");
 

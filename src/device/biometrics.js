@@ -37,7 +37,9 @@ export const biometrics = {
     await biometrics.deleteKey();
     await SecureStore.setItemAsync(ITEM_NAME, key, options);
     // iOS adds an item without a prompt. Reading it asks for the Face ID permission and a match.
-    if (Platform.OS === "ios") await SecureStore.getItemAsync(ITEM_NAME, options);
+    if (Platform.OS === "ios" && (await SecureStore.getItemAsync(ITEM_NAME, options)) !== key) {
+      throw new Error(`The keychain did not return the stored ${ITEM_NAME}`);
+    }
   },
 
   /** Shows one prompt. Resolves to { key }, or to { failure }: mismatch, lockout or invalidated. */

@@ -99,6 +99,16 @@ export function countDaysBetween(startDate, endDate) {
   return dayjs.utc(endDate).diff(dayjs.utc(startDate), "day");
 }
 
+export const WEEKDAY_NAMES = [
+  "Sunday",
+  "Monday",
+  "Tuesday",
+  "Wednesday",
+  "Thursday",
+  "Friday",
+  "Saturday",
+];
+
 /** Returns 0 for Sunday to 6 for Saturday. */
 export function getWeekday(date) {
   return dayjs.utc(date).day();

@@ -7,7 +7,14 @@ const SIGNED_OUT_STATE = {
   isBiometricUnlockEnabled: false,
   isPasswordSignIn: false,
   signOutMessage: null,
+  signInEmail: "",
+  // True while Sign In shows by the user's choice, and the locked session can still be unlocked.
+  isUnlockSkipped: false,
 };
+
+function getKnownEmail({ user, lockedUser, signInEmail }) {
+  return (user ?? lockedUser)?.email ?? signInEmail;
+}
 
 const sessionSlice = createSlice({
   name: "session",
@@ -15,17 +22,25 @@ const sessionSlice = createSlice({
   initialState: { isRestored: false, company: null, ...SIGNED_OUT_STATE },
   reducers: {
     sessionRestored: (state, { payload }) => ({ ...state, ...payload, isRestored: true }),
-    companySelected: (state, { payload }) => ({ ...state, company: payload, signOutMessage: null }),
+    companySelected: (state, { payload }) => ({ ...state, ...SIGNED_OUT_STATE, company: payload }),
     sessionOpened: (state, { payload }) => ({ ...state, ...SIGNED_OUT_STATE, ...payload }),
     userLoaded: (state, { payload }) => ({ ...state, user: payload }),
     biometricUnlockChanged: (state, { payload }) => ({
       ...state,
       isBiometricUnlockEnabled: payload,
     }),
+    unlockSkipped: (state) => ({
+      ...state,
+      ...SIGNED_OUT_STATE,
+      signInEmail: getKnownEmail(state),
+      isUnlockSkipped: true,
+    }),
+    // `payload` is the reason of a forced sign-out, or null when the user signed out.
     sessionEnded: (state, { payload }) => ({
       ...state,
       ...SIGNED_OUT_STATE,
       signOutMessage: payload,
+      signInEmail: payload ? getKnownEmail(state) : "",
     }),
   },
 });
@@ -36,6 +51,7 @@ export const {
   sessionEnded,
   sessionOpened,
   sessionRestored,
+  unlockSkipped,
   userLoaded,
 } = sessionSlice.actions;
 export const sessionReducer = sessionSlice.reducer;

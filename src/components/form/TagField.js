@@ -28,7 +28,15 @@ export function getTags({ tags, draft }) {
   return allTags;
 }
 
-export function TagField({ name, label, rules, placeholder, suggestions = [], ...frameProps }) {
+export function TagField({
+  name,
+  label,
+  rules,
+  placeholder,
+  suggestions = [],
+  inputProps,
+  ...frameProps
+}) {
   const { field, fieldState } = useController({ name, rules });
   const { ref, value, onChange } = field;
   const { tags, draft } = value;
@@ -68,6 +76,7 @@ export function TagField({ name, label, rules, placeholder, suggestions = [], ..
         submitBehavior="submit"
         autoCorrect={false}
         isInvalid={fieldState.invalid}
+        {...inputProps}
       />
       {visibleSuggestions.length > 0 && (
         <ChipRow>

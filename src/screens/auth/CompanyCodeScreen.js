@@ -2,13 +2,15 @@ import { useForm } from "react-hook-form";
 
 import { AppText, SubmitButton, TextButton, useFormSubmit } from "../../components";
 import { AuthLayout, CodeField, useCompanyLookup, useIsSignUpAvailable } from "../../features/auth";
+import { useSessionState } from "../../features/session";
 
 const CODE_RULES = {
   validate: (code) => /^\S{6,10}$/.test(code.trim()) || "A company code has 6 to 10 characters",
 };
 
 export function CompanyCodeScreen({ navigation }) {
-  const form = useForm({ defaultValues: { code: "" } });
+  const { company } = useSessionState();
+  const form = useForm({ defaultValues: { code: company?.code ?? "" } });
   const lookUpCompany = useCompanyLookup();
   const isSignUpAvailable = useIsSignUpAvailable();
   const submitForm = useFormSubmit(form, async ({ code }) => {
@@ -27,6 +29,7 @@ export function CompanyCodeScreen({ navigation }) {
         name="code"
         label="Company code"
         rules={CODE_RULES}
+        selectTextOnFocus={Boolean(company)}
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />

@@ -10,11 +10,12 @@ import {
   useFormSubmit,
 } from "../../components";
 import { AuthLayout, CompanyEmailField, useSignIn } from "../../features/auth";
+import { ResumeUnlockButton } from "../../features/biometrics";
 import { useSessionState } from "../../features/session";
 
 export function SignInScreen({ navigation }) {
-  const { company, signOutMessage } = useSessionState();
-  const form = useForm({ defaultValues: { email: "", password: "" } });
+  const { company, isUnlockSkipped, signInEmail, signOutMessage } = useSessionState();
+  const form = useForm({ defaultValues: { email: signInEmail, password: "" } });
   const submitForm = useFormSubmit(form, useSignIn());
   const openWithEmail = (routeName) =>
     navigation.navigate(routeName, { email: form.getValues("email") });
@@ -31,12 +32,16 @@ export function SignInScreen({ navigation }) {
         onSubmitEditing={submitForm}
       />
       <SubmitButton label="Sign in" onPress={submitForm} />
-      <Button
-        label="Accept an invite"
-        icon="mail-open-outline"
-        variant="tonal"
-        onPress={() => openWithEmail("AcceptInvite")}
-      />
+      {isUnlockSkipped ? (
+        <ResumeUnlockButton />
+      ) : (
+        <Button
+          label="Accept an invite"
+          icon="mail-open-outline"
+          variant="tonal"
+          onPress={() => openWithEmail("AcceptInvite")}
+        />
+      )}
       <Row gap="none" justify="space-around" canWrap>
         <TextButton label="Forgot password?" onPress={() => openWithEmail("ForgotPassword")} />
         <TextButton label="Change company" onPress={() => navigation.popTo("CompanyCode")} />

@@ -1,7 +1,15 @@
+import { usePreventRemove } from "@react-navigation/native";
 import { useForm } from "react-hook-form";
 
-import { FormScreen, Notice, SectionHeader, TextField } from "../../components";
 import {
+  FormScreen,
+  SectionHeader,
+  SubmitButton,
+  TextField,
+  useFormSubmit,
+} from "../../components";
+import {
+  AuthLayout,
   CompanyEmailField,
   NewPasswordField,
   OneTimeCodeField,
@@ -30,23 +38,36 @@ function DetailFields() {
   );
 }
 
-function ConfirmationFields({ email, onEdit, onResend }) {
+function ConfirmationStep({ details, signUp }) {
+  const form = useForm({ defaultValues: { confirmationCode: "" } });
+  const submitForm = useFormSubmit(form, (fields) =>
+    signUp.confirmSignUp({ ...details, ...fields }),
+  );
+  // Going back returns to the details instead of closing the screen.
+  usePreventRemove(true, signUp.discardCode);
+
   return (
-    <>
-      <Notice
-        icon="mail-unread"
-        title="Check your email"
-        message={`We sent a code to ${email.trim()}. It works for 30 minutes.`}
-        action={{ label: "Edit", onPress: onEdit }}
+    <AuthLayout
+      form={form}
+      icon="mail-unread"
+      title="Check your email"
+      subtitle={`We sent a code to ${details.email.trim()}. It works for 30 minutes.`}
+    >
+      <OneTimeCodeField
+        name="confirmationCode"
+        label="Confirmation code"
+        autoFocus
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
       />
-      <OneTimeCodeField name="confirmationCode" label="Confirmation code" autoFocus />
-      <ResendCodeButton onResend={onResend} />
-    </>
+      <SubmitButton label="Create company" onPress={submitForm} />
+      <ResendCodeButton onResend={() => signUp.sendCode(details)} />
+    </AuthLayout>
   );
 }
 
 export function SignUpScreen() {
-  const { isCodeSent, sendCode, confirmSignUp, discardCode } = useSignUp();
+  const signUp = useSignUp();
   const form = useForm({
     defaultValues: {
       name: "",
@@ -54,27 +75,18 @@ export function SignUpScreen() {
       fullName: "",
       email: "",
       password: "",
-      confirmationCode: "",
     },
   });
+  if (signUp.isCodeSent) return <ConfirmationStep details={form.getValues()} signUp={signUp} />;
 
   return (
     <FormScreen
       title="Set up a company"
-      subtitle={isCodeSent ? "Step 2 of 2" : "Step 1 of 2"}
       form={form}
-      submitLabel={isCodeSent ? "Create company" : "Send code"}
-      onSubmit={isCodeSent ? confirmSignUp : sendCode}
+      submitLabel="Send code"
+      onSubmit={signUp.sendCode}
     >
-      {isCodeSent ? (
-        <ConfirmationFields
-          email={form.getValues("email")}
-          onEdit={discardCode}
-          onResend={() => sendCode(form.getValues())}
-        />
-      ) : (
-        <DetailFields />
-      )}
+      <DetailFields />
     </FormScreen>
   );
 }

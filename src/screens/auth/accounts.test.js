@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { createTestApp, fillField, pressControl } from "../../../dev/testing/testApp";
 
@@ -96,7 +96,7 @@ describe("Profile", () => {
     await app.signIn();
     await app.openScreen("Profile");
     await pressControl("Dark", "tab");
-    screen.unmount();
+    await act(async () => screen.unmount());
 
     await app.render();
 
@@ -117,7 +117,10 @@ describe("ErrorBoundary", () => {
     await pressControl("Try again");
 
     expect(await screen.findByLabelText("Open menu")).toBeOnTheScreen();
-    expect(app.api.listRequests("POST /diagnostics")[0].body.errorName).toBe("TypeError");
+    expect(app.api.listRequests("POST /diagnostics")[0].body).toMatchObject({
+      errorName: "TypeError",
+      screenName: "UserHandover",
+    });
     consoleError.mockRestore();
   });
 });

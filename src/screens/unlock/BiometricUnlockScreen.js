@@ -24,7 +24,7 @@ function UnlockControls({ support }) {
         isBusy={unlock.isPrompting}
         onPress={unlock.retryUnlock}
       />
-      <TextButton label="Use password instead" onPress={unlock.showSignIn} />
+      <TextButton label="Use password instead" onPress={unlock.skipUnlock} />
     </Column>
   );
 }

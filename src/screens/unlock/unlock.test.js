@@ -85,8 +85,20 @@ describe("Biometric Unlock", () => {
     await pressControl(`Unlock with ${PHONE.label}`);
     await pressControl(`Unlock with ${PHONE.label}`);
 
-    expect(await screen.findByLabelText("Password")).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Company email")).toHaveDisplayValue("maya@alder.example");
     expect(SecureStore.getItemAsync).toHaveBeenCalledTimes(3);
+  });
+
+  it("returns from Sign In to the prompt while offline", async () => {
+    const app = await enableBiometricsAndQuit();
+    SecureStore.getItemAsync.mockRejectedValueOnce(new Error(PHONE.mismatchMessage));
+    await app.setOnline(false);
+    await app.render();
+    await pressControl("Use password instead");
+
+    await pressControl(`Use ${PHONE.label} instead`);
+
+    expect(await screen.findByLabelText("Open menu")).toBeOnTheScreen();
   });
 
   it("falls back to the password at once in a lockout", async () => {

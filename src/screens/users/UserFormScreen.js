@@ -52,7 +52,7 @@ function UserEditForm({ user }) {
       form={form}
       submitLabel="Save user"
       onSubmit={handleSubmit}
-      destructiveAction={user.active && deactivateAction}
+      destructiveAction={user.active && !isCurrentUser && deactivateAction}
     >
       <UserStatusSection user={user} />
       <UserFormFields user={user} />

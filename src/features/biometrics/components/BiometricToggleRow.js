@@ -10,7 +10,11 @@ export function BiometricToggleRow() {
         icon={support.icon}
         tone="neutral"
         title={support.title}
-        subtitle="Set it up in your phone's Settings first"
+        subtitle={
+          support.method === "other"
+            ? "Not available on this phone"
+            : "Set it up in your phone's Settings first"
+        }
       />
     );
   }

@@ -13,7 +13,7 @@ const METHODS = {
 };
 const NO_SUPPORT = { method: "other", isAvailable: false };
 
-/** Returns the device's { title, label, icon, isAvailable }, or null until it has answered. */
+/** Returns the device's { method, isAvailable, title, label, icon }, or null while loading. */
 export function useBiometricSupport() {
   const { biometrics } = useServices();
   const [support, setSupport] = useState(null);
@@ -24,5 +24,5 @@ export function useBiometricSupport() {
     // The user may return from enrolling in Settings.
     return focusManager.subscribe(loadSupport);
   }, [biometrics]);
-  return support && { ...METHODS[support.method], isAvailable: support.isAvailable };
+  return support && { ...support, ...METHODS[support.method] };
 }

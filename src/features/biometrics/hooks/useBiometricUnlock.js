@@ -1,7 +1,8 @@
 import { useEffect, useState } from "react";
 import { useDispatch } from "react-redux";
 
-import { attemptUnlock, fallBackToPassword, MAX_FAILURE_COUNT } from "../lib/biometricActions";
+import { unlockSkipped } from "../../../redux/sessionSlice";
+import { attemptUnlock, MAX_FAILURE_COUNT } from "../lib/biometricActions";
 
 /**
  * Prompts on mount and on each retryUnlock(). A dismissed prompt counts as a failure, because iOS
@@ -24,6 +25,6 @@ export function useBiometricUnlock(methodTitle) {
     hasFailed: failureCount > 0,
     remainingAttemptCount: MAX_FAILURE_COUNT - failureCount,
     retryUnlock: () => setAttemptCount(failureCount + 1),
-    showSignIn: () => dispatch(fallBackToPassword()),
+    skipUnlock: () => dispatch(unlockSkipped()),
   };
 }

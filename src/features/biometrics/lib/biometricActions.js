@@ -38,7 +38,7 @@ export function disableBiometricUnlock() {
 }
 
 /** Shows Sign In. The locked session stays stored until a sign-in replaces it. */
-export function fallBackToPassword(message = null) {
+function fallBackToPassword(message) {
   return sessionEnded(message);
 }
 

@@ -13,17 +13,10 @@ import {
 } from "../../../components";
 import { createIntegerRules } from "../../../helpers/integerRules";
 import { RECRUITER_ROLES, ROLES } from "../../../helpers/roles";
+import { WEEKDAY_NAMES } from "../../../helpers/time";
 import { CompanyProfileFields } from "./CompanyProfileFields";
 
-const WEEKDAY_OPTIONS = [
-  "Sunday",
-  "Monday",
-  "Tuesday",
-  "Wednesday",
-  "Thursday",
-  "Friday",
-  "Saturday",
-].map((label, value) => ({ value, label }));
+const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map((label, value) => ({ value, label }));
 const DOMAIN_RULES = {
   validate: (value) => getTags(value).length > 0 || "Add at least one domain",
 };
@@ -81,6 +74,7 @@ export function CompanySettingsFields() {
         placeholder="Add a domain"
         hint="Only emails on these domains can be invited or sign in."
         rules={DOMAIN_RULES}
+        inputProps={{ inputMode: "url", autoCapitalize: "none" }}
       />
       <TargetFields />
       <PointFields />

@@ -2,18 +2,19 @@ import { Component, useEffect, useState } from "react";
 
 import { useServices } from "../../../services";
 import { postDiagnosticReport } from "../api/diagnosticsApi";
-import { createErrorReporter } from "../lib/errorReporter";
+import { createErrorReporter, getCurrentScreenName } from "../lib/errorReporter";
 import { CrashScreen } from "./CrashScreen";
 
 class RenderErrorBoundary extends Component {
   state = { hasError: false };
 
   static getDerivedStateFromError() {
-    return { hasError: true };
+    // The navigator is unmounted by the time componentDidCatch runs.
+    return { hasError: true, screenName: getCurrentScreenName() };
   }
 
   componentDidCatch(error) {
-    this.props.onError(error);
+    this.props.onError(error, this.state.screenName);
   }
 
   render() {
@@ -39,7 +40,9 @@ export function ErrorBoundary({ children }) {
   }, [reporter, system]);
 
   return (
-    <RenderErrorBoundary onError={(error) => reporter.reportError(error, false)}>
+    <RenderErrorBoundary
+      onError={(error, screenName) => reporter.reportError(error, false, screenName)}
+    >
       {children}
     </RenderErrorBoundary>
   );

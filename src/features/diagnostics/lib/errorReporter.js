@@ -9,6 +9,10 @@ const MAX_REPORTS_PER_LAUNCH = 5;
 // A failure to report must not raise another error.
 function ignoreError() {}
 
+export function getCurrentScreenName() {
+  return navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined;
+}
+
 /** The latest report stays in `storage` until it is sent, so it survives a crash or an outage. */
 export function createErrorReporter({ storage, appVersion, postReport }) {
   let reportCount = 0;
@@ -23,13 +27,13 @@ export function createErrorReporter({ storage, appVersion, postReport }) {
   }
 
   return {
-    async reportError(error, isFatal) {
+    async reportError(error, isFatal, screenName = getCurrentScreenName()) {
       reportCount += 1;
       if (reportCount > MAX_REPORTS_PER_LAUNCH) return;
       const report = {
         ...describeError(error),
         isFatal,
-        screenName: navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined,
+        screenName,
         appVersion,
         platform: Platform.OS,
         osVersion: String(Platform.Version),

@@ -1,7 +1,7 @@
 import { useController } from "react-hook-form";
 
 import { Chip, FieldFrame, Row } from "../../../components";
-import { WEEKDAY_NAMES } from "../lib/officeHours";
+import { WEEKDAY_NAMES } from "../../../helpers/time";
 
 const RULES = { validate: (weekdays) => weekdays.length > 0 || "Choose at least one day" };
 

@@ -1,12 +1,4 @@
-export const WEEKDAY_NAMES = [
-  "Sunday",
-  "Monday",
-  "Tuesday",
-  "Wednesday",
-  "Thursday",
-  "Friday",
-  "Saturday",
-];
+import { WEEKDAY_NAMES } from "../../../helpers/time";
 
 export function isNightShift({ lateThresholdTime, workdayEndTime }) {
   return workdayEndTime < lateThresholdTime;

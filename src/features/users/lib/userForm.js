@@ -1,5 +1,6 @@
 import { getChangedFields, parseDecimal } from "../../../helpers/formRules";
 import { RECRUITER_ROLES } from "../../../helpers/roles";
+import { requiresHandover } from "./openWork";
 
 export function getUserFormValues(user = {}) {
   return {
@@ -13,14 +14,22 @@ export function getUserFormValues(user = {}) {
 }
 
 /** Converts form values to API fields. A null target follows the role's target. */
-export function getUserFields({ weeklySubmissionTarget, ...formValues }) {
-  const hasTarget = RECRUITER_ROLES.includes(formValues.role);
+export function getUserFields({ fullName, email, role, officeId, weeklySubmissionTarget }) {
+  const hasTarget = RECRUITER_ROLES.includes(role);
   return {
-    ...formValues,
+    fullName,
+    email,
+    role,
+    officeId,
     weeklySubmissionTarget: hasTarget ? parseDecimal(weeklySubmissionTarget) : null,
   };
 }
 
 export function getUserChanges(user, formValues) {
-  return getChangedFields(getUserFields(getUserFormValues(user)), getUserFields(formValues));
+  const { role, successorId } = formValues;
+  const changes = getChangedFields(
+    getUserFields(getUserFormValues(user)),
+    getUserFields(formValues),
+  );
+  return requiresHandover(user.role, role) ? { ...changes, successorId } : changes;
 }

@@ -28,9 +28,17 @@ describe("getUserChanges", () => {
   });
 
   it("clears the target for a role without submissions", () => {
-    expect(getChanges(USER, { role: "support" })).toEqual({
-      role: "support",
+    expect(getChanges(USER, { role: "admin" })).toEqual({
+      role: "admin",
       weeklySubmissionTarget: null,
     });
+  });
+
+  it("sends the successor with a role that cannot hold the work", () => {
+    expect(getChanges(USER, { role: "support", successorId: "tom" }).successorId).toBe("tom");
+  });
+
+  it("omits a successor that was chosen for a reverted role change", () => {
+    expect(getChanges(USER, { successorId: "tom" })).toEqual({});
   });
 });
