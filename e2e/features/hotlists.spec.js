@@ -11,12 +11,13 @@ test("a saved hotlist reopens without a candidate who was placed since", async (
   await app.openScreen("Hotlists");
   await app.checkScreen("hotlists/list-empty");
   await app.pressControl("New hotlist");
-  await app.pressControl("Wei Chen", "checkbox");
-  await app.pressControl("Nadia Saleh", "checkbox");
+  await app.pressControl("Select all 2");
   await app.pressControl("Save");
   await app.fillField("Hotlist name", "March Java");
   await app.checkScreen("hotlists/name");
   await app.pressControl("Save hotlist");
+  await expect(app.getText("March Java · 2 picked")).toBeVisible();
+  await app.pressControl("Back");
 
   await api.patch(`/candidates/${nadia.id}`, { status: "placed" });
   await app.pressControl(/^March Java/);

@@ -5,6 +5,7 @@ export { ActiveFilterChip, FilterChip } from "./controls/FilterChip";
 export { AddButton, IconButton } from "./controls/IconButton";
 export { SearchField } from "./controls/SearchField";
 export { SegmentedControl } from "./controls/SegmentedControl";
+export { SelectAllHeader } from "./controls/SelectAllHeader";
 export { SwitchRow } from "./controls/SwitchRow";
 export { TextButton } from "./controls/TextButton";
 export { ToggleFilterChip } from "./controls/ToggleFilterChip";

@@ -1,18 +1,16 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useAnimatedRef } from "react-native-reanimated";
 
 import {
   Button,
+  isRecordGone,
   Notice,
-  RecordFormLoader,
+  QueryScrollContent,
   RowGroup,
   Screen,
   ScrollContent,
   SwitchRow,
   TextButton,
-  useConfirmation,
-  useDiscardGuard,
   useToast,
 } from "../../components";
 import {
@@ -21,46 +19,11 @@ import {
   HotlistPicker,
   HotlistPreview,
   HotlistShareButtons,
-  useDeleteHotlist,
   useHotlist,
+  useHotlistActions,
   useHotlistSelection,
-  useSaveHotlist,
 } from "../../features/hotlists";
 import { formatCount, joinParts } from "../../helpers/format";
-
-function useHotlistActions(hotlist, selection) {
-  const navigation = useNavigation();
-  const toast = useToast();
-  const requestConfirmation = useConfirmation();
-  const saving = useSaveHotlist(hotlist);
-  const deletion = useDeleteHotlist();
-  const runUnguarded = useDiscardGuard(selection.hasChanges);
-
-  function closeScreen(message) {
-    toast.showSuccess(message);
-    return runUnguarded(navigation.goBack);
-  }
-
-  return {
-    isSaving: saving.isPending,
-    async saveHotlist(name) {
-      await saving.mutateAsync({ name, candidateIds: selection.candidateIds });
-      await closeScreen("Hotlist saved");
-    },
-    async deleteHotlist() {
-      const isConfirmed = await requestConfirmation({
-        icon: "trash",
-        title: `Delete ${hotlist.name}?`,
-        message: "The candidates on it stay as they are.",
-        confirmLabel: "Delete",
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
-      await deletion.mutateAsync(hotlist.id);
-      await closeScreen("Hotlist deleted");
-    },
-  };
-}
 
 function HotlistEditor({ hotlist, initialCandidate }) {
   const toast = useToast();
@@ -73,11 +36,16 @@ function HotlistEditor({ hotlist, initialCandidate }) {
   const lines = selection.candidates.map((candidate) =>
     formatHotlistLine(candidate, { includeRate }),
   );
-  const showError = (error) => toast.showError(error.message);
+  const showError = (error) => toast.showError(error.fields?.candidateIds?.[0] ?? error.message);
 
   function handleSave() {
     if (hotlist) saveHotlist(hotlist.name).catch(showError);
     else setIsNameModalVisible(true);
+  }
+
+  async function handleNameSubmit(name) {
+    await saveHotlist(name);
+    setIsNameModalVisible(false);
   }
 
   return (
@@ -138,7 +106,7 @@ function HotlistEditor({ hotlist, initialCandidate }) {
       {isNameModalVisible && (
         <HotlistNameModal
           initialName={hotlist?.name}
-          onSubmit={saveHotlist}
+          onSubmit={handleNameSubmit}
           onClose={() => setIsNameModalVisible(false)}
         />
       )}
@@ -149,10 +117,12 @@ function HotlistEditor({ hotlist, initialCandidate }) {
 export function HotlistScreen({ route }) {
   const { hotlistId, initialCandidate } = route.params ?? {};
   const query = useHotlist(hotlistId);
-  if (!hotlistId) return <HotlistEditor initialCandidate={initialCandidate} />;
-  return (
-    <RecordFormLoader title="Hotlist" query={query}>
-      {(hotlist) => <HotlistEditor hotlist={hotlist} />}
-    </RecordFormLoader>
-  );
+  if (hotlistId && (!query.data || isRecordGone(query))) {
+    return (
+      <Screen title="Hotlist">
+        <QueryScrollContent query={query} />
+      </Screen>
+    );
+  }
+  return <HotlistEditor hotlist={query.data} initialCandidate={initialCandidate} />;
 }

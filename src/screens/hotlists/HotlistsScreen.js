@@ -1,30 +1,5 @@
-import { AddButton, EmptyState, ListRow, PagedList, RowGroup, Screen } from "../../components";
-import { useColleague } from "../../features/colleagues";
-import { useHotlistList } from "../../features/hotlists";
-import { useCurrentUser } from "../../features/session";
-import { formatCount, joinParts } from "../../helpers/format";
-import { formatDate, getDateString } from "../../helpers/time";
-
-function HotlistCard({ hotlist, onPress }) {
-  const user = useCurrentUser();
-  const author = useColleague(hotlist.userId);
-  const subtitle = joinParts(
-    formatCount(hotlist.candidateIds.length, "consultant"),
-    hotlist.userId !== user.id && author?.fullName,
-    formatDate(getDateString(hotlist.updatedAt)),
-  );
-  return (
-    <RowGroup>
-      <ListRow
-        icon="flame"
-        tone="violet"
-        title={hotlist.name}
-        subtitle={subtitle}
-        onPress={onPress}
-      />
-    </RowGroup>
-  );
-}
+import { AddButton, EmptyState, PagedList, RowGroup, Screen } from "../../components";
+import { SavedHotlistRow, useHotlistList } from "../../features/hotlists";
 
 export function HotlistsScreen({ navigation }) {
   const query = useHotlistList();
@@ -34,7 +9,9 @@ export function HotlistsScreen({ navigation }) {
       <PagedList
         query={query}
         renderRow={(hotlist) => (
-          <HotlistCard hotlist={hotlist} onPress={() => openHotlist(hotlist.id)} />
+          <RowGroup>
+            <SavedHotlistRow hotlist={hotlist} onPress={() => openHotlist(hotlist.id)} />
+          </RowGroup>
         )}
         emptyState={
           <EmptyState

@@ -65,6 +65,14 @@ def test_admin_reads_any_hotlist(admin_client, url):
     assert admin_client.get(url).json()["name"] == "March Java"
 
 
+def test_admin_cannot_add_a_candidate_hidden_from_the_author(admin_client, tech_recruiter, url):
+    hidden_candidate = CandidateFactory(owner=tech_recruiter)
+
+    response = admin_client.patch(url, {"candidateIds": [hidden_candidate.id]})
+
+    assert (response.status_code, list(response.json()["fields"])) == (400, ["candidateIds"])
+
+
 def test_deleted_hotlist_leaves_the_list(recruiter_client, url):
     recruiter_client.delete(url)
 

@@ -10,7 +10,7 @@ import {
   NoMatchState,
   PagedList,
   Row,
-  SectionHeader,
+  SelectAllHeader,
   useFilters,
 } from "../../../components";
 import {
@@ -51,16 +51,6 @@ function CandidateCheckbox({ candidate, selection }) {
   );
 }
 
-function getBulkAction({ rows, hasNextPage }, selection) {
-  if (rows.every(selection.isSelected)) {
-    return { label: "Deselect all", onPress: () => selection.removeIds(rows.map(({ id }) => id)) };
-  }
-  return {
-    label: `Select ${hasNextPage ? "first" : "all"} ${rows.length}`,
-    onPress: () => selection.addCandidates(rows),
-  };
-}
-
 /** `selection` comes from useCandidateSelection. It is kept when the filters change. */
 export function CandidateChecklist({ selection }) {
   const navigation = useNavigation();
@@ -73,9 +63,13 @@ export function CandidateChecklist({ selection }) {
       header={
         <>
           <CandidateFilters key={resetKey} filters={filters} onChange={updateFilters} />
-          {query.rows.length > 1 && (
-            <SectionHeader title="Candidates" action={getBulkAction(query, selection)} />
-          )}
+          <SelectAllHeader
+            title="Candidates"
+            query={query}
+            isSelected={selection.isSelected}
+            onSelectRows={selection.addCandidates}
+            onDeselectIds={selection.removeIds}
+          />
         </>
       }
       renderRow={(candidate) => <CandidateCheckbox candidate={candidate} selection={selection} />}

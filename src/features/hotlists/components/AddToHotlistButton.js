@@ -1,33 +1,52 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { Badge, Button, ListRow, RowGroup, Sheet, useToast } from "../../../components";
-import { formatCount } from "../../../helpers/format";
+import {
+  Badge,
+  Button,
+  CardListSkeleton,
+  ListRow,
+  Notice,
+  RowGroup,
+  Sheet,
+  useToast,
+} from "../../../components";
 import { useCurrentUser } from "../../session";
 import { useHotlistList } from "../hooks/useHotlistQueries";
 import { useAddToHotlist } from "../hooks/useHotlistWrites";
 import { isMarketable } from "../lib/hotlistText";
+import { SavedHotlistRow } from "./SavedHotlistRow";
 
-function HotlistChoices({ candidateId, onCreate, onSelect }) {
-  const { rows: hotlists } = useHotlistList();
+function HotlistChoices({ candidate, onCreate, onSelect }) {
+  const user = useCurrentUser();
+  const query = useHotlistList();
+  // An admin also sees the hotlists of recruiters who may not see this candidate.
+  const hotlists = query.rows.filter(({ userId }) => [user.id, candidate.ownerId].includes(userId));
   return (
-    <RowGroup>
-      <ListRow icon="add" title="New hotlist" onPress={onCreate} />
-      {hotlists.map((hotlist) => {
-        const isAdded = hotlist.candidateIds.includes(candidateId);
-        return (
-          <ListRow
-            key={hotlist.id}
-            icon="flame"
-            tone="violet"
-            title={hotlist.name}
-            subtitle={formatCount(hotlist.candidateIds.length, "consultant")}
-            trailing={isAdded && <Badge tone="success" label="Added" />}
-            onPress={isAdded ? undefined : () => onSelect(hotlist)}
-          />
-        );
-      })}
-    </RowGroup>
+    <>
+      <RowGroup>
+        <ListRow icon="add" title="New hotlist" onPress={onCreate} />
+        {hotlists.map((hotlist) => {
+          const isAdded = hotlist.candidateIds.includes(candidate.id);
+          return (
+            <SavedHotlistRow
+              key={hotlist.id}
+              hotlist={hotlist}
+              trailing={isAdded && <Badge tone="success" label="Added" />}
+              onPress={isAdded ? undefined : () => onSelect(hotlist)}
+            />
+          );
+        })}
+      </RowGroup>
+      {query.isLoading && <CardListSkeleton cardCount={1} />}
+      {query.isLoadingError && (
+        <Notice
+          tone="warning"
+          title="Couldn't load your hotlists"
+          action={{ label: "Retry", onPress: query.refetch }}
+        />
+      )}
+    </>
   );
 }
 
@@ -66,11 +85,7 @@ export function AddToHotlistButton({ candidate, style }) {
       />
       {isSheetVisible && (
         <Sheet title="Add to hotlist" onClose={() => setIsSheetVisible(false)}>
-          <HotlistChoices
-            candidateId={candidate.id}
-            onCreate={createHotlist}
-            onSelect={addToHotlist}
-          />
+          <HotlistChoices candidate={candidate} onCreate={createHotlist} onSelect={addToHotlist} />
         </Sheet>
       )}
     </>

@@ -7,6 +7,7 @@ import {
   RefetchErrorNotice,
   RowGroup,
   SearchField,
+  SelectAllHeader,
   TextButton,
   useFilters,
 } from "../../../components";
@@ -38,7 +39,7 @@ export function HotlistPicker({ selection, includeInProcess, scrollViewRef }) {
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
   const status = includeInProcess ? MARKETABLE_STATUSES : BENCH_STATUSES;
   const query = useCandidateList({ ...filters, status });
-  const unselectedRows = query.rows.filter(({ id }) => !selection.candidateIds.includes(id));
+  const unselectedRows = query.rows.filter((row) => !selection.isSelected(row));
   const hasSelection = selection.candidates.length > 0;
 
   function showMoreRows() {
@@ -56,6 +57,13 @@ export function HotlistPicker({ selection, includeInProcess, scrollViewRef }) {
         />
       )}
       <RefetchErrorNotice query={query} />
+      <SelectAllHeader
+        title="Consultants"
+        query={query}
+        isSelected={selection.isSelected}
+        onSelectRows={selection.addCandidates}
+        onDeselectIds={selection.removeIds}
+      />
       {(hasSelection || unselectedRows.length > 0) && (
         <RowGroup>
           {hasSelection && (
@@ -66,7 +74,7 @@ export function HotlistPicker({ selection, includeInProcess, scrollViewRef }) {
               key={candidate.id}
               candidate={candidate}
               isSelected={false}
-              onToggle={() => selection.addCandidate(candidate)}
+              onToggle={() => selection.addCandidates([candidate])}
             />
           ))}
           {(unselectedRows.length > rowLimit || query.hasNextPage) && (

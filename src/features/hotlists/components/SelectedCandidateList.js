@@ -13,7 +13,7 @@ export function SelectedCandidateList({ selection, scrollViewRef }) {
       <HotlistRow
         candidate={candidate}
         isSelected
-        onToggle={() => selection.removeCandidate(candidate)}
+        onToggle={() => selection.removeIds([candidate.id])}
       >
         {index > 0 && (
           <IconButton

@@ -3,6 +3,8 @@ import { useQuery } from "@tanstack/react-query";
 import { usePagedQuery } from "../../../api/usePagedQuery";
 import { fetchHotlist, fetchHotlistCandidates, fetchHotlistPage } from "../api/hotlistApi";
 
+export const getHotlistKey = (hotlistId) => ["hotlists", "detail", hotlistId];
+
 async function fetchHotlistWithCandidates(hotlistId) {
   const [hotlist, candidatePage] = await Promise.all([
     fetchHotlist(hotlistId),
@@ -17,7 +19,7 @@ export function useHotlistList() {
 
 export function useHotlist(hotlistId) {
   return useQuery({
-    queryKey: ["hotlists", "detail", hotlistId],
+    queryKey: getHotlistKey(hotlistId),
     queryFn: () => fetchHotlistWithCandidates(hotlistId),
     enabled: Boolean(hotlistId),
     meta: { topics: ["candidates"] },

@@ -11,6 +11,7 @@ export function useHotlistSelection(hotlist, initialCandidate) {
 
   const savedIds = hotlist?.candidateIds ?? [];
   const candidateIds = editedIds ?? savedIds;
+  const isSelected = ({ id }) => candidateIds.includes(id);
 
   function findCandidate(id) {
     const source = savedIds.includes(id) ? hotlist.candidates : addedCandidates;
@@ -25,11 +26,13 @@ export function useHotlistSelection(hotlist, initialCandidate) {
     candidates,
     excludedCount: excludedIds.length,
     hasChanges: candidateIds.join() !== savedIds.join(),
-    addCandidate(candidate) {
-      setAddedCandidates([candidate, ...addedCandidates]);
-      setEditedIds([...candidateIds, candidate.id]);
+    isSelected,
+    addCandidates(rows) {
+      const newRows = rows.filter((row) => !isSelected(row));
+      setAddedCandidates([...newRows, ...addedCandidates]);
+      setEditedIds([...candidateIds, ...newRows.map(({ id }) => id)]);
     },
-    removeCandidate: (candidate) => setEditedIds(candidateIds.filter((id) => id !== candidate.id)),
+    removeIds: (ids) => setEditedIds(candidateIds.filter((id) => !ids.includes(id))),
     removeExcluded: () => setEditedIds(candidates.map((candidate) => candidate.id)),
     moveCandidate({ fromIndex, toIndex }) {
       const ids = candidates.map((candidate) => candidate.id);

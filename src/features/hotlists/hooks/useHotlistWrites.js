@@ -1,8 +1,10 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { useOnlineMutation } from "../../../api/useOnlineMutation";
 import { useServices } from "../../../services";
 import { deleteHotlist, fetchHotlist, patchHotlist, postHotlist } from "../api/hotlistApi";
+import { getHotlistKey } from "./useHotlistQueries";
 
 function useHotlistMutation(mutationFn) {
   return useOnlineMutation({
@@ -12,14 +14,19 @@ function useHotlistMutation(mutationFn) {
   });
 }
 
-/** Edits `hotlist`, or creates one when `hotlist` is undefined. */
-export function useSaveHotlist(hotlist) {
+/** A mutation that takes a name, and stores `selection` in `hotlist` or else in a new hotlist. */
+export function useSaveHotlist(hotlist, { candidateIds, candidates }) {
   const { crypto } = useServices();
+  const queryClient = useQueryClient();
   // One id for every attempt, so that a retry after a lost response creates no duplicate.
   const [newId] = useState(() => crypto.createId());
-  return useHotlistMutation((fields) =>
-    hotlist ? patchHotlist(hotlist.id, fields) : postHotlist({ ...fields, id: newId }),
-  );
+  return useHotlistMutation(async (name) => {
+    const savedHotlist = hotlist
+      ? await patchHotlist(hotlist.id, { name, candidateIds })
+      : await postHotlist({ id: newId, name, candidateIds });
+    queryClient.setQueryData(getHotlistKey(savedHotlist.id), { ...savedHotlist, candidates });
+    return savedHotlist;
+  });
 }
 
 export function useAddToHotlist(candidateId) {
