@@ -35,11 +35,14 @@ def notify_new_owner(actor: User, candidates: list[Candidate], owner: User) -> N
     )
 
 
-def assign_candidates(actor: User, candidates: list[Candidate], owner: User) -> None:
-    """Make `owner` the owner of `candidates` and notify them. updated_at is left unchanged."""
+def assign_candidates(actor: User, candidates: list[Candidate], owner: User) -> int:
+    """Make `owner` the owner of `candidates`, notify them, and return the number that changed.
+
+    updated_at is left unchanged.
+    """
     moved_candidates = [candidate for candidate in candidates if candidate.owner_id != owner.id]
     if not moved_candidates:
-        return
+        return 0
     assigned_at = timezone.now()
     for candidate in moved_candidates:
         candidate.owner = owner
@@ -55,6 +58,7 @@ def assign_candidates(actor: User, candidates: list[Candidate], owner: User) -> 
     if owner != actor:
         notify_new_owner(actor, moved_candidates, owner)
     publish_change(actor.company_id, AFFECTED_TOPICS)
+    return len(moved_candidates)
 
 
 def assign_candidates_by_id(actor: User, candidate_ids: list[UUID], owner: User) -> int:
@@ -71,6 +75,4 @@ def assign_candidates_by_id(actor: User, candidate_ids: list[UUID], owner: User)
             "Some of these candidates were deleted, so nobody was assigned.",
             context={"missingIds": sorted(missing_ids)},
         )
-    moved_count = sum(candidate.owner_id != owner.id for candidate in candidates)
-    assign_candidates(actor, candidates, owner)
-    return moved_count
+    return assign_candidates(actor, candidates, owner)
