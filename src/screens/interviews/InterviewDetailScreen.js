@@ -1,13 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-
-import {
-  Button,
-  IconButton,
-  isRecordGone,
-  Notice,
-  QueryScrollContent,
-  Screen,
-} from "../../components";
+import { IconButton, isRecordGone, Notice, QueryScrollContent, Screen } from "../../components";
+import { SendFeedbackButton } from "../../features/feedback";
 import {
   canEditInterview,
   formatInterviewTitle,
@@ -18,26 +10,9 @@ import {
 } from "../../features/interviews";
 import { useCurrentUser } from "../../features/session";
 
-function SendFeedbackButton({ interview }) {
-  const navigation = useNavigation();
-  const user = useCurrentUser();
-  const toId = interview.userId === user.id ? interview.supportUserId : interview.userId;
-  if (user.role !== "admin" || !toId || interview.syncState) return null;
-  const params = {
-    toId,
-    targetType: "interview",
-    targetId: interview.id,
-    targetLabel: formatInterviewTitle(interview),
-  };
-  return (
-    <Button
-      isCompact
-      variant="tonal"
-      icon="chatbubble-ellipses-outline"
-      label="Send feedback"
-      onPress={() => navigation.navigate("FeedbackForm", params)}
-    />
-  );
+/** Returns the recruiter, or the support person when the recruiter is `sender`. */
+function getFeedbackRecipientId({ userId, supportUserId }, sender) {
+  return userId === sender.id && supportUserId ? supportUserId : userId;
 }
 
 export function InterviewDetailScreen({ navigation, route }) {
@@ -65,7 +40,14 @@ export function InterviewDetailScreen({ navigation, route }) {
               />
             )}
             <InterviewDetails interview={interview} />
-            <SendFeedbackButton interview={interview} />
+            {!interview.syncState && (
+              <SendFeedbackButton
+                toId={getFeedbackRecipientId(interview, user)}
+                targetType="interview"
+                targetId={interviewId}
+                targetLabel={formatInterviewTitle(interview)}
+              />
+            )}
           </>
         )}
       </QueryScrollContent>

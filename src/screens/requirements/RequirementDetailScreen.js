@@ -10,6 +10,7 @@ import {
   SectionHeader,
   SegmentedControl,
 } from "../../components";
+import { SendFeedbackButton } from "../../features/feedback";
 import {
   CandidateMatchList,
   RequirementCard,
@@ -18,7 +19,7 @@ import {
   useRequirement,
 } from "../../features/requirements";
 import { RequirementSubmissions } from "../../features/submissions";
-import { createOptions } from "../../helpers/format";
+import { createOptions, joinParts } from "../../helpers/format";
 
 const TABS = createOptions({ matches: "Matches", submissions: "Submissions", details: "Details" });
 
@@ -58,7 +59,17 @@ export function RequirementDetailScreen({ navigation, route }) {
               />
             )}
             {tab === "submissions" && <RequirementSubmissions requirement={requirement} />}
-            {tab === "details" && <RequirementDetails requirement={requirement} />}
+            {tab === "details" && (
+              <>
+                <RequirementDetails requirement={requirement} />
+                <SendFeedbackButton
+                  toId={requirement.assigneeIds[0] ?? requirement.createdById}
+                  targetType="requirement"
+                  targetId={requirementId}
+                  targetLabel={joinParts(requirement.jobTitle, requirement.client)}
+                />
+              </>
+            )}
           </>
         )}
       </QueryScrollContent>

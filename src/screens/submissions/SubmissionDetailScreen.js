@@ -6,6 +6,7 @@ import {
   QueryScrollContent,
   Screen,
 } from "../../components";
+import { SendFeedbackButton } from "../../features/feedback";
 import { useCurrentUser } from "../../features/session";
 import {
   canEditSubmission,
@@ -29,13 +30,6 @@ export function SubmissionDetailScreen({ navigation, route }) {
   const openForm = () => navigation.navigate("SubmissionForm", { submissionId });
   const scheduleInterview = () =>
     navigation.navigate("InterviewForm", { submissionId, candidateId: submission.candidateId });
-  const sendFeedback = () =>
-    navigation.navigate("FeedbackForm", {
-      toId: submission.userId,
-      targetType: "submission",
-      targetId: submissionId,
-      targetLabel: submissionResource.describeRecord(submission),
-    });
 
   return (
     <Screen
@@ -61,12 +55,12 @@ export function SubmissionDetailScreen({ navigation, route }) {
             ) : (
               <SubmissionDetails submission={submission} />
             )}
-            {user.role === "admin" && submission.userId !== user.id && (
-              <Button
-                label="Send feedback"
-                icon="chatbubble-outline"
-                variant="tonal"
-                onPress={sendFeedback}
+            {!submission.syncState && (
+              <SendFeedbackButton
+                toId={submission.userId}
+                targetType="submission"
+                targetId={submissionId}
+                targetLabel={submissionResource.describeRecord(submission)}
               />
             )}
           </>
