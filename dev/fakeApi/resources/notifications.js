@@ -49,7 +49,7 @@ export const routes = {
   },
   "POST /notifications/read-all": ({ user, body }, api) => {
     listUnreadRows(user, api)
-      .filter((row) => !body.targetId || row.targetId === body.targetId)
+      .filter((row) => Object.entries(body).every(([name, value]) => row[name] === value))
       .forEach(markRowRead);
     return { status: 204 };
   },

@@ -36,6 +36,9 @@ class NotificationSerializer(ApiModelSerializer[Notification]):
 
 class MarkReadSerializer(ApiSerializer):
     target_id = serializers.UUIDField(required=False)
+    notice_id = serializers.CharField(
+        source="notice_key", required=False, help_text="Of a reminder that the phone scheduled."
+    )
 
 
 def validate_recipient(user: User) -> None:

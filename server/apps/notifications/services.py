@@ -44,7 +44,7 @@ def notify_users(
         enqueue_pushes(notifications)
 
 
-def mark_notifications_read(user: User, **lookups: UUID) -> None:
+def mark_notifications_read(user: User, **lookups: UUID | str) -> None:
     """Set read_at on the unread items of `user` that match `lookups`."""
     notifications = Notification.objects.filter_visible_rows(user).filter_unread()
     if notifications.filter(**lookups).update(read_at=timezone.now()):

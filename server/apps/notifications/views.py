@@ -47,7 +47,7 @@ class NotificationViewSet(ListModelMixin, VisibleRowsViewSet):
     @extend_schema(request=MarkReadSerializer, responses={204: None})
     @action(detail=False, methods=["post"], url_path="read-all")
     def mark_all_read(self, request: Request) -> Response:
-        """Marks every item read, or with targetId every item about that record."""
+        """Marks every item read, or only those that match targetId or noticeId."""
         mark_notifications_read(self.user, **validate_input(MarkReadSerializer, request.data))
         return Response(status=status.HTTP_204_NO_CONTENT)
 

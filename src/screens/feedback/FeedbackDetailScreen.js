@@ -7,7 +7,9 @@ import { useMarkRead, useOpenTarget } from "../../features/notifications";
 function FeedbackContent({ feedback }) {
   const openTarget = useOpenTarget();
   const markRead = useMarkRead();
-  useEffect(() => markRead({ targetId: feedback.id }), [feedback.id, markRead]);
+  useEffect(() => {
+    markRead({ targetId: feedback.id });
+  }, [feedback.id, markRead]);
   return (
     <>
       <FeedbackCard feedback={feedback} />

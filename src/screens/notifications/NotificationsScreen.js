@@ -12,6 +12,7 @@ import {
   formatUnreadCount,
   NotificationFilters,
   NotificationRow,
+  useLocalUnreadSummary,
   useMarkAllRead,
   useNotificationList,
   useUnreadSummary,
@@ -67,7 +68,7 @@ function InboxEmptyState({ filters, onClear }) {
 export function NotificationsScreen({ route }) {
   const { filters, hasFilters, updateFilters, clearFilters } = useFilters(route.params);
   const query = useNotificationList(filters);
-  const unreadCount = useUnreadSummary().data?.unreadNotificationCount ?? 0;
+  const unreadCount = useLocalUnreadSummary(useUnreadSummary().data).unreadNotificationCount;
   const isInboxEmpty = query.isSuccess && query.rows.length === 0 && !hasFilters;
 
   return (

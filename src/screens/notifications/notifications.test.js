@@ -74,6 +74,17 @@ describe("Local reminders", () => {
     await waitFor(() => expect(app.services.pushGateway.scheduledNotices).toEqual([]));
   });
 
+  it("are cancelled when the interview is cancelled offline", async () => {
+    const app = await signInWithScheduledReminder();
+    await app.setOnline(false);
+    await app.openScreen("InterviewDetail", { interviewId: app.api.tables.interviews[0].id });
+    await pressControl("Cancel interview");
+
+    await pressControl("Yes, cancel it");
+
+    await waitFor(() => expect(app.services.pushGateway.scheduledNotices).toEqual([]));
+  });
+
   it("are cancelled once a relay reaches the phone", async () => {
     const app = await signInWithScheduledReminder();
     app.api.setHandler("POST /me/push-token", ({ user }) => ({

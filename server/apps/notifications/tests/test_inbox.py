@@ -96,6 +96,15 @@ def test_mark_all_read_with_target_id_keeps_other_items_unread(recruiter, recrui
     assert list_titles(recruiter_client, "?isUnread=true") == ["Other target"]
 
 
+def test_reading_a_reminder_keeps_the_cancellation_unread(recruiter, recruiter_client):
+    reminder = NotificationFactory(user=recruiter, notice_key="reminder:1")
+    NotificationFactory(user=recruiter, title="Interview cancelled", target_id=reminder.target_id)
+
+    recruiter_client.post("/notifications/read-all", {"noticeId": "reminder:1"})
+
+    assert list_titles(recruiter_client, "?isUnread=true") == ["Interview cancelled"]
+
+
 def test_unread_summary_holds_the_three_newest_items(recruiter, recruiter_client):
     for title in ["A", "B", "C", "D"]:
         NotificationFactory(user=recruiter, title=title)

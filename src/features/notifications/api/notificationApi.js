@@ -12,8 +12,8 @@ export function fetchUnreadSummary() {
   return httpClient.get("/notifications/unread");
 }
 
-/** Marks the item `notificationId` read, else the items about `targetId`, else every item. */
-export function postRead({ notificationId, targetId }) {
+/** Marks the item `notificationId` read, or else every item that matches `filters`. */
+export function postRead({ notificationId, ...filters }) {
   if (notificationId) return httpClient.post(`/notifications/${notificationId}/read`);
-  return httpClient.post("/notifications/read-all", { targetId });
+  return httpClient.post("/notifications/read-all", filters);
 }

@@ -3,12 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { radius, spacing, useTheme } from "../../../assets/theme";
 import { AppText, IconButton } from "../../../components";
+import { useLocalUnreadSummary } from "../hooks/useNotificationQueries";
 import { formatUnreadCount } from "../lib/notificationLabels";
 
 export function NotificationBell({ home }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const count = home?.unreadNotificationCount ?? 0;
+  const count = useLocalUnreadSummary(home).unreadNotificationCount;
   const countText = formatUnreadCount(count);
   return (
     <IconButton

@@ -3,14 +3,15 @@ import { StyleSheet, View } from "react-native";
 import { radius, useTheme } from "../../../assets/theme";
 import { AppText, Column, ListRow } from "../../../components";
 import { formatAge, formatDateTime } from "../../../helpers/time";
-import { useIsUnread } from "../hooks/useMarkRead";
+import { usePendingReads } from "../hooks/useMarkRead";
 import { useOpenNotification } from "../hooks/useOpenNotification";
 import { NOTIFICATION_KINDS } from "../lib/notificationLabels";
+import { isNotificationUnread } from "../lib/pendingReads";
 
 export function NotificationRow({ notification, formatCreatedAt = formatAge }) {
   const { colors } = useTheme();
   const openNotification = useOpenNotification();
-  const isUnread = useIsUnread(notification);
+  const isUnread = isNotificationUnread(notification, usePendingReads());
   const { kind, title, body, createdAt } = notification;
   const { icon, tone } = NOTIFICATION_KINDS[kind];
   const description = `${title}, ${body}, ${formatDateTime(createdAt)}`;

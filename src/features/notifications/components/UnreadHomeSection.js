@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { RowGroup, SectionHeader } from "../../../components";
+import { useLocalUnreadSummary } from "../hooks/useNotificationQueries";
 import { NotificationRow } from "./NotificationRow";
 
 export function UnreadHomeSection({ home }) {
   const navigation = useNavigation();
-  if (!home?.unreadNotifications?.length) return null;
+  const { unreadNotifications } = useLocalUnreadSummary(home);
+  if (unreadNotifications.length === 0) return null;
   return (
     <>
       <SectionHeader
@@ -13,7 +15,7 @@ export function UnreadHomeSection({ home }) {
         action={{ label: "Inbox", onPress: () => navigation.navigate("Notifications") }}
       />
       <RowGroup>
-        {home.unreadNotifications.map((notification) => (
+        {unreadNotifications.map((notification) => (
           <NotificationRow key={notification.id} notification={notification} />
         ))}
       </RowGroup>

@@ -1,30 +1,28 @@
-import { useMutation, useMutationState, useQueryClient } from "@tanstack/react-query";
+import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useCallback, useEffect } from "react";
 
-import { invalidateTopics } from "../../../api/queryClient";
+import { useIsOnline } from "../../../api/useIsOnline";
 import { useOnlineMutation } from "../../../api/useOnlineMutation";
 import { postRead } from "../api/notificationApi";
+import { enqueueRead, PENDING_READS_KEY, sendPendingReads } from "../lib/pendingReads";
 
-const MUTATION_KEY = ["notifications", "read"];
-
-/** Returns markRead({ notificationId, targetId }). Offline, the request waits for a connection. */
+/** @returns {(read: import("../lib/pendingReads").Read) => Promise<void>} */
 export function useMarkRead() {
   const queryClient = useQueryClient();
-  const { mutate } = useMutation({
-    mutationKey: MUTATION_KEY,
-    mutationFn: postRead,
-    networkMode: "online",
-    onSuccess: () => invalidateTopics(queryClient, ["notifications"]),
-  });
-  return mutate;
+  return useCallback((read) => enqueueRead(queryClient, read), [queryClient]);
 }
 
-/** An item counts as read from the moment that its request is pending. */
-export function useIsUnread(notification) {
-  const pendingIds = useMutationState({
-    filters: { mutationKey: MUTATION_KEY, status: "pending" },
-    select: (mutation) => mutation.state.variables.notificationId,
-  });
-  return !notification.readAt && !pendingIds.includes(notification.id);
+export function usePendingReads() {
+  return useQuery({ queryKey: PENDING_READS_KEY, queryFn: skipToken }).data ?? [];
+}
+
+/** Sends the pending reads at launch and on reconnecting. Call once. */
+export function usePendingReadSync() {
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (isOnline) sendPendingReads(queryClient);
+  }, [isOnline, queryClient]);
 }
 
 export function useMarkAllRead() {

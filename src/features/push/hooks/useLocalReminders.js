@@ -1,27 +1,21 @@
-import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { useServices } from "../../../services";
+import { useInterviewList } from "../../interviews";
 import { useCurrentUser } from "../../session";
-import { fetchUpcomingStartTimes } from "../api/pushApi";
 import { buildReminderNotices } from "../lib/notices";
 
-/** Keeps the user's interview reminders scheduled on a phone that no relay reaches. */
+/** Keeps a reminder scheduled on the phone for each interview that no push will cover. */
 export function useLocalReminders(registration) {
   const { pushGateway } = useServices();
   const userId = useCurrentUser().id;
-  const { data: interviews } = useQuery({
-    queryKey: ["interviews", "startTimes"],
-    queryFn: () => fetchUpcomingStartTimes(userId),
-    enabled: registration?.isRelayEnabled === false,
-  });
+  // One page has 50 rows, and iOS keeps 64 scheduled notices.
+  const { data, rows } = useInterviewList({ period: "upcoming", outcome: "scheduled", userId });
+  const isLoaded = data !== undefined;
 
   useEffect(() => {
-    if (!registration) return;
-    if (registration.isRelayEnabled) {
-      pushGateway.replaceScheduledNotices([]);
-    } else if (interviews) {
-      pushGateway.replaceScheduledNotices(buildReminderNotices(interviews, userId, Date.now()));
-    }
-  }, [interviews, pushGateway, registration, userId]);
+    if (!registration || !isLoaded) return;
+    const interviews = registration.isRelayEnabled ? rows.filter((row) => row.syncState) : rows;
+    pushGateway.replaceScheduledNotices(buildReminderNotices(interviews, userId, Date.now()));
+  }, [isLoaded, pushGateway, registration, rows, userId]);
 }

@@ -32,7 +32,7 @@ export function useNotices() {
     if (notice.userId !== user.id) return;
     const { noticeId, notificationId, targetType, targetId } = notice;
     shownNoticeIds.add(noticeId);
-    openNotification({ id: notificationId, targetType, targetId });
+    openNotification({ id: notificationId, noticeId, targetType, targetId });
   });
 
   useInboxArrivals((notification) => showNoticeOnce(buildInboxNotice(notification)));

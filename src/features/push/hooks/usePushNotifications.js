@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
 import { useServices } from "../../../services";
-import { useUnreadSummary } from "../../notifications";
+import { usePendingReadSync, useUnreadSummary } from "../../notifications";
 import { useLocalReminders } from "./useLocalReminders";
 import { useNotices } from "./useNotices";
 import { usePushRegistration } from "./usePushRegistration";
@@ -18,6 +18,7 @@ function useAppIconBadge() {
 export function usePushNotifications() {
   const registration = usePushRegistration();
   useLocalReminders(registration);
+  usePendingReadSync();
   useNotices();
   useAppIconBadge();
 }
