@@ -5,6 +5,7 @@ export { SyncBanner } from "./components/SyncBanner";
 export { SyncMenuBadge } from "./components/SyncMenuBadge";
 export { useListPrefetch, useRecordPrefetch } from "./hooks/useRecordPrefetch";
 export { useRecord, useRecordList } from "./hooks/useRecords";
+export { useRecordsWithQueuedWrites } from "./hooks/useRecordsWithQueuedWrites";
 export { useRecordWriter } from "./hooks/useRecordWriter";
 export { useSyncStatus } from "./hooks/useSyncStatus";
 export { createOfflineData } from "./lib/offlineData";

@@ -29,7 +29,19 @@ function AdminSections({ home }) {
   );
 }
 
-function StaffSections({ home }) {
+function SupportSections({ home }) {
+  return (
+    <>
+      <AttendanceHomeCard home={home} />
+      <WeekCard home={home} />
+      <InterviewsHomeSection home={home} />
+      <UnreadHomeSection home={home} />
+      <Shortcuts role="support" />
+    </>
+  );
+}
+
+function RecruiterSections({ home }) {
   const { role } = home.weeklyRanking;
   const isTechnical = role === "tech_recruiter";
   return (
@@ -46,14 +58,20 @@ function StaffSections({ home }) {
   );
 }
 
+function RoleSections({ home }) {
+  // The response decides, because it can reflect a role change before the session does.
+  if (home.teamToday) return <AdminSections home={home} />;
+  if (home.weeklyRanking.role === "support") return <SupportSections home={home} />;
+  return <RecruiterSections home={home} />;
+}
+
 export function HomeScreen() {
   const isAdmin = useCurrentUser().role === "admin";
   const query = useHome();
   return (
     <Screen {...useHomeHeader()} action={<NotificationBell home={query.data} />}>
       <QueryScrollContent query={query} skeleton={<HomeSkeleton isAdmin={isAdmin} />}>
-        {/* The response decides, because it can reflect a role change before the session does. */}
-        {(home) => (home.teamToday ? <AdminSections home={home} /> : <StaffSections home={home} />)}
+        {(home) => <RoleSections home={home} />}
       </QueryScrollContent>
     </Screen>
   );

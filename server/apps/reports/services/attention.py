@@ -12,18 +12,17 @@ MAX_ATTENTION_COUNT = 100
 
 def get_attention_home(user: User) -> dict[str, int]:
     """Count what each filtered list would show `user`, up to MAX_ATTENTION_COUNT."""
+    if user.is_support:
+        return {}
     today = get_company_date(user.company)
     rows_by_field: dict[str, Any] = {
-        "missing_outcome_count": Interview.objects.filter_needing_outcome()
+        "missing_outcome_count": Interview.objects.filter_needing_outcome(),
+        "quiet_submission_count": Submission.objects.filter_quiet(),
+        "unsubmitted_requirement_count": Requirement.objects.filter_without_submissions(),
+        "idle_candidate_count": Candidate.objects.filter_idle(),
+        "expiring_visa_count": Candidate.objects.filter_visa_expiring(today),
+        "ending_placement_count": Placement.objects.filter_ending_soon(today),
     }
-    if not user.is_support:
-        rows_by_field |= {
-            "quiet_submission_count": Submission.objects.filter_quiet(),
-            "unsubmitted_requirement_count": Requirement.objects.filter_without_submissions(),
-            "idle_candidate_count": Candidate.objects.filter_idle(),
-            "expiring_visa_count": Candidate.objects.filter_visa_expiring(today),
-            "ending_placement_count": Placement.objects.filter_ending_soon(today),
-        }
     return {
         field_name: rows.filter_visible_rows(user)[:MAX_ATTENTION_COUNT].count()
         for field_name, rows in rows_by_field.items()

@@ -15,6 +15,7 @@ import { useNow } from "../../../helpers/useNow";
 import { useSaveOutcome } from "../hooks/useInterviewWrites";
 import { INTERVIEW_OUTCOMES } from "../lib/interviewLabels";
 import { getInterviewPhase } from "../lib/interviewTimes";
+import { FollowUpButton } from "./FollowUpButton";
 
 const HINT_BY_OUTCOME = {
   cleared: "The candidate moves forward",
@@ -23,11 +24,6 @@ const HINT_BY_OUTCOME = {
   rescheduled: "It didn't take place and needs a new time",
   cancelled: "It didn't take place and earns no points",
   scheduled: "Reopen this interview",
-};
-const FOLLOW_UP_LABEL_BY_OUTCOME = {
-  cleared: "Schedule next round",
-  no_show: "Schedule again",
-  rescheduled: "Schedule new time",
 };
 
 function OutcomeButton({ interview, ...buttonProps }) {
@@ -128,15 +124,11 @@ function CancelButton({ interview }) {
 
 /** The footer of Interview Detail, for a user who may edit `interview`. */
 export function InterviewActions({ interview }) {
-  const navigation = useNavigation();
   const phase = getInterviewPhase(interview, useNow());
   if (phase === "closed") {
-    const followUpLabel = FOLLOW_UP_LABEL_BY_OUTCOME[interview.outcome];
-    const openForm = () =>
-      navigation.navigate("InterviewForm", { previousInterviewId: interview.id });
     return (
       <>
-        {followUpLabel && <Button label={followUpLabel} icon="calendar" onPress={openForm} />}
+        <FollowUpButton interview={interview} />
         <OutcomeButton interview={interview} isCompact variant="tonal" label="Change outcome" />
       </>
     );

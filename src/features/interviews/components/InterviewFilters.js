@@ -1,4 +1,4 @@
-import { ActiveFilterChip, Chip, ChipRow, FilterChip } from "../../../components";
+import { ActiveFilterChip, ChipRow, FilterChip, ToggleFilterChip } from "../../../components";
 import { createOptions } from "../../../helpers/format";
 import { useColleagueOptions } from "../../colleagues";
 import { useCurrentUser } from "../../session";
@@ -10,25 +10,23 @@ const OUTCOME_OPTIONS = createOptions(INTERVIEW_OUTCOMES).filter(
 );
 
 function OutcomeChips({ filters, onChange }) {
-  if (filters.needsOutcome) {
-    return (
-      <ActiveFilterChip
-        label="Needs outcome"
-        onClear={() => onChange({ needsOutcome: undefined })}
-      />
-    );
-  }
   return (
     <>
       {!filters.outcome && (
-        <Chip label="Needs outcome" onPress={() => onChange({ needsOutcome: true })} />
+        <ToggleFilterChip
+          label="Needs outcome"
+          value={filters.needsOutcome}
+          onChange={(needsOutcome) => onChange({ needsOutcome })}
+        />
       )}
-      <FilterChip
-        label="Outcome"
-        options={OUTCOME_OPTIONS}
-        value={filters.outcome}
-        onChange={(outcome) => onChange({ outcome })}
-      />
+      {!filters.needsOutcome && (
+        <FilterChip
+          label="Outcome"
+          options={OUTCOME_OPTIONS}
+          value={filters.outcome}
+          onChange={(outcome) => onChange({ outcome })}
+        />
+      )}
     </>
   );
 }

@@ -2,9 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { radius, useTheme } from "../../../assets/theme";
-import { AppText, Badge, ListRow } from "../../../components";
+import { AppText, ListRow } from "../../../components";
 import { joinParts } from "../../../helpers/format";
 import { countDaysBetween, formatDateAs, getDateString } from "../../../helpers/time";
+import { RecordStatusBadge } from "../../sync";
 import { formatInterviewTitle, INTERVIEW_ROUNDS } from "../lib/interviewLabels";
 import { describeStartTime } from "../lib/interviewTimes";
 
@@ -29,12 +30,13 @@ function DateTile({ date, tone }) {
 export function InterviewRow({ interview, tone }) {
   const navigation = useNavigation();
   const { zoneTime, deviceTime } = describeStartTime(interview);
+  const round = { label: INTERVIEW_ROUNDS[interview.round].shortLabel, tone: "violet" };
   return (
     <ListRow
       leading={<DateTile date={getDateString(interview.startsAt)} tone={tone} />}
       title={formatInterviewTitle(interview)}
       subtitle={joinParts(zoneTime, deviceTime)}
-      trailing={<Badge label={INTERVIEW_ROUNDS[interview.round].shortLabel} tone="violet" />}
+      trailing={<RecordStatusBadge record={interview} status={round} />}
       onPress={() => navigation.navigate("InterviewDetail", { interviewId: interview.id })}
     />
   );

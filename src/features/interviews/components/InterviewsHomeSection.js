@@ -5,8 +5,10 @@ import { spacing } from "../../../assets/theme";
 import { ListRow, RowGroup, SectionHeader } from "../../../components";
 import { useNow } from "../../../helpers/useNow";
 import { useCurrentUser } from "../../session";
+import { useRecordsWithQueuedWrites } from "../../sync";
 import { useRefetchOnStart } from "../hooks/useRefetchOnStart";
-import { getInterviewPhase } from "../lib/interviewTimes";
+import { interviewResource } from "../lib/interviewResource";
+import { groupHomeInterviews } from "../lib/interviewSelectors";
 import { InterviewRow } from "./InterviewRow";
 import { JoinMeetingButton } from "./JoinMeetingButton";
 
@@ -89,22 +91,19 @@ function EndedSection({ interviews }) {
 export function InterviewsHomeSection({ home }) {
   const now = useNow();
   const { currentInterviews, upcomingInterviews, interviewsNeedingOutcome } = home;
-  useRefetchOnStart(upcomingInterviews?.[0]);
-  if (!upcomingInterviews) return null;
-
-  // Rows are regrouped by the current time, because `home` may have been cached hours ago.
-  const interviews = [
+  useRefetchOnStart(upcomingInterviews[0]);
+  const interviews = useRecordsWithQueuedWrites(interviewResource, [
     ...currentInterviews,
     ...upcomingInterviews,
     ...(interviewsNeedingOutcome ?? []),
-  ];
-  const filterByPhase = (phase) =>
-    interviews.filter((row) => getInterviewPhase(row, now) === phase);
+  ]);
+  // Rows are regrouped by the current time, because `home` may have been cached hours ago.
+  const { current, upcoming, ended } = groupHomeInterviews(interviews, now);
   return (
     <>
-      <CurrentSection interviews={filterByPhase("current")} />
-      <UpcomingSection interviews={filterByPhase("upcoming")} />
-      {interviewsNeedingOutcome && <EndedSection interviews={filterByPhase("ended")} />}
+      <CurrentSection interviews={current} />
+      <UpcomingSection interviews={upcoming} />
+      {interviewsNeedingOutcome && <EndedSection interviews={ended} />}
     </>
   );
 }
