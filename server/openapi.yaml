@@ -3320,7 +3320,7 @@ paths:
   /notifications/read-all:
     post:
       operationId: notifications_read_all_create
-      description: Marks every item read, or with targetId every item about that record.
+      description: Marks every item read, or only those that match targetId or noticeId.
       tags:
       - notifications
       requestBody:
@@ -6585,6 +6585,10 @@ components:
         targetId:
           type: string
           format: uuid
+        noticeId:
+          type: string
+          minLength: 1
+          description: Of a reminder that the phone scheduled.
     NotCheckedInUser:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`

@@ -71,15 +71,14 @@ function UpcomingSection({ interviews }) {
 function EndedSection({ interviews }) {
   const navigation = useNavigation();
   if (interviews.length === 0) return null;
-  const seeAllAction = {
-    label: "See all",
-    "aria-label": "See all outcomes to record",
-    onPress: () => navigation.push("Interviews", { needsOutcome: true }),
-  };
   return (
     <>
-      <SectionHeader title="Outcomes to record" action={seeAllAction} />
+      <SectionHeader title="Needs attention" />
       <RowGroup>
+        <ListRow
+          title="Outcomes to record"
+          onPress={() => navigation.push("Interviews", { needsOutcome: true })}
+        />
         {interviews.map((interview) => (
           <InterviewRow key={interview.id} interview={interview} tone="warning" />
         ))}
