@@ -46,6 +46,9 @@ def update_candidate(actor: User, candidate: Candidate, changes: dict[str, Any])
         if list(changes) == ["updated_at"]:
             return
     if changes.get("status", candidate.status) != candidate.status:
+        if candidate.status in (CandidateStatus.PLACED, CandidateStatus.INACTIVE):
+            # The stored bench_since belongs to a bench period that has ended.
+            changes.setdefault("bench_since", None)
         fields = {"bench_since": candidate.bench_since, **changes}
         changes.update(get_manual_status_fields(actor, fields))
     save_changes(candidate, changes)

@@ -4,7 +4,7 @@
 To avoid deadlocks, a transaction locks the candidate before any of the candidate's submissions.
 """
 
-from datetime import datetime
+from datetime import date, datetime
 
 from django.db.models import Model, Q
 
@@ -22,9 +22,19 @@ def lock_row(row: Model) -> None:
     row.refresh_from_db(from_queryset=type(row)._base_manager.select_for_update(no_key=True))
 
 
+def derive_bench_since(candidate: Candidate) -> date | None:
+    """Return the later of bench_since and the end of the candidate's last finished placement."""
+    placements = candidate.placements.filter(end_date__lte=get_company_date(candidate.company))
+    dates = [candidate.bench_since, *placements.values_list("end_date", flat=True)]
+    return max(filter(None, dates), default=None)
+
+
 def link_candidate_status(candidate: Candidate, status: str, linked_at: datetime) -> None:
     """Set the status of the locked `candidate`."""
-    save_changes(candidate, {"status": status, "status_linked_at": linked_at})
+    changes: dict[str, object] = {"status": status, "status_linked_at": linked_at}
+    if candidate.status == CandidateStatus.PLACED or status == CandidateStatus.ON_BENCH:
+        changes["bench_since"] = derive_bench_since(candidate)
+    save_changes(candidate, changes)
     publish_change(candidate.company_id, ["candidates"])
 
 

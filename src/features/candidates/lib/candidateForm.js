@@ -2,6 +2,7 @@ import { createTagValue, getTags } from "../../../components";
 import { parseDecimal } from "../../../helpers/formRules";
 
 export function getCandidateFormValues(candidate) {
+  const hasLeftBench = ["placed", "inactive"].includes(candidate.status);
   return {
     fullName: candidate.fullName ?? "",
     jobTitle: candidate.jobTitle ?? "",
@@ -16,7 +17,7 @@ export function getCandidateFormValues(candidate) {
     rateTerms: candidate.rateTerms ?? null,
     availableFrom: candidate.availableFrom ?? null,
     status: candidate.status ?? "available",
-    benchSince: candidate.benchSince ?? null,
+    benchSince: hasLeftBench ? null : (candidate.benchSince ?? null),
     email: candidate.email ?? "",
     phone: candidate.phone ?? "",
     ownerId: candidate.ownerId,
