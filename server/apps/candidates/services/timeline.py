@@ -5,21 +5,27 @@ from apps.candidates.models import Candidate
 from apps.core.naming import convert_to_camel_case
 
 
+def list_changes(version: Any, previous_version: Any) -> list[dict[str, Any]]:
+    values_by_field = {
+        change.field: (change.old, change.new)
+        for change in version.diff_against(previous_version).changes
+    }
+    # diff_against skips the non-editable resume_file, and a new file can keep resume_name.
+    if version.resume_file != previous_version.resume_file:
+        values_by_field["resume_name"] = (previous_version.resume_name, version.resume_name)
+    return [
+        {"field": convert_to_camel_case(field), "old_value": old_value, "new_value": new_value}
+        for field, (old_value, new_value) in values_by_field.items()
+    ]
+
+
 def build_timeline_entry(version: Any, previous_version: Any) -> dict[str, Any]:
-    changes = version.diff_against(previous_version).changes if previous_version else []
     return {
         "id": version.history_id,
         "changed_at": version.history_date,
         "user_name": version.history_user and version.history_user.full_name,
         "is_creation": previous_version is None,
-        "changes": [
-            {
-                "field": convert_to_camel_case(change.field),
-                "old_value": change.old,
-                "new_value": change.new,
-            }
-            for change in changes
-        ],
+        "changes": list_changes(version, previous_version) if previous_version else [],
     }
 
 

@@ -51,6 +51,17 @@ def test_replacement_deletes_the_previous_file(upload_resume, tmp_path):
     assert [path.read_bytes() for path in tmp_path.glob("resumes/*/*")] == [b"%PDF-1.7 second"]
 
 
+def test_timeline_lists_a_replacement_with_the_same_name(
+    recruiter_client, candidate_url, upload_resume
+):
+    upload_resume(name="cv.pdf")
+    upload_resume(name="cv.pdf")
+
+    entry = recruiter_client.get(f"{candidate_url}/timeline").json()["results"][0]
+
+    assert entry["changes"] == [{"field": "resumeName", "oldValue": "cv.pdf", "newValue": "cv.pdf"}]
+
+
 def test_removed_resume_is_not_found(recruiter_client, candidate_url, upload_resume):
     upload_resume()
 

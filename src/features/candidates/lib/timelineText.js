@@ -39,6 +39,8 @@ export function describeChanges(changes, colleagues) {
     .filter((change) => change.field in FIELDS)
     .map(({ field, oldValue, newValue }) => {
       const { label, formatValue = String } = FIELDS[field];
+      // A new résumé can have the name of the previous one.
+      if (oldValue === newValue) return { label, text: `${newValue} (new version)` };
       const describeValue = (value) =>
         value === null || value === "" ? "None" : formatValue(value, colleagues);
       return { label, text: `${describeValue(oldValue)} → ${describeValue(newValue)}` };
