@@ -14,10 +14,12 @@ import {
   describeCandidateStatus,
   formatAvailability,
   formatExperience,
+  formatVisaWarning,
   VISA_LABELS,
 } from "../lib/candidateLabels";
 
 export function CandidateCard({ candidate, onPress }) {
+  const visaWarning = formatVisaWarning(candidate);
   return (
     <Card onPress={onPress}>
       <Row>
@@ -43,6 +45,7 @@ export function CandidateCard({ candidate, onPress }) {
         {candidate.rate != null && (
           <IconText icon="cash-outline" text={formatRate(candidate.rate)} />
         )}
+        {visaWarning && <IconText icon="alert-circle-outline" color="danger" text={visaWarning} />}
       </Row>
     </Card>
   );

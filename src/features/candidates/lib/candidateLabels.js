@@ -1,6 +1,8 @@
 import { formatCount, joinParts } from "../../../helpers/format";
 import { countDaysBetween, formatDate, getDateString } from "../../../helpers/time";
 
+const VISA_EXPIRY_NOTICE_DAYS = 90;
+
 export const CANDIDATE_STATUSES = {
   available: { label: "Available", tone: "success" },
   on_bench: { label: "On bench", tone: "warning" },
@@ -44,6 +46,14 @@ export function formatAvailability(candidate) {
 export function countBenchDays({ status, benchSince }) {
   const isOnBench = benchSince && ["on_bench", "submitted", "interviewing"].includes(status);
   return isOnBench ? countDaysBetween(benchSince, getDateString()) : 0;
+}
+
+/** "Visa expires Apr 30", or null while the expiry date needs no attention. */
+export function formatVisaWarning({ status, visaExpiresOn }, today = getDateString()) {
+  if (!visaExpiresOn || status === "inactive") return null;
+  const remainingDayCount = countDaysBetween(today, visaExpiresOn);
+  if (remainingDayCount > VISA_EXPIRY_NOTICE_DAYS) return null;
+  return `Visa ${remainingDayCount < 0 ? "expired" : "expires"} ${formatDate(visaExpiresOn)}`;
 }
 
 /** "Java · 9 yrs · H1B". */
