@@ -7,10 +7,9 @@ import { ACTIVITY_TOPICS } from "../lib/activityKinds";
  * A query that refetches whenever the company's activity or one of `extraTopics` changes.
  * A screen without focus defers the refetch until it is shown.
  */
-export function useActivityQuery({ queryKey, queryFn, extraTopics = [] }) {
+export function useActivityQuery({ extraTopics = [], ...queryOptions }) {
   return useQuery({
-    queryKey,
-    queryFn,
+    ...queryOptions,
     subscribed: useIsFocused(),
     meta: { topics: [...ACTIVITY_TOPICS, ...extraTopics] },
   });
