@@ -1760,6 +1760,11 @@ paths:
           type: string
           format: date
       - in: query
+        name: isCounted
+        schema:
+          type: boolean
+        description: Omits cancelled and rescheduled interviews.
+      - in: query
         name: needsOutcome
         schema:
           type: boolean
@@ -2024,6 +2029,11 @@ paths:
           format: uuid
       - in: query
         name: vendor
+        schema:
+          type: string
+        description: Any part of vendorName.
+      - in: query
+        name: vendorName
         schema:
           type: string
       tags:
@@ -2724,6 +2734,11 @@ paths:
         schema:
           type: string
           format: date
+      - in: query
+        name: isCounted
+        schema:
+          type: boolean
+        description: Omits cancelled and rescheduled interviews.
       - in: query
         name: needsOutcome
         schema:
@@ -3778,6 +3793,11 @@ paths:
           format: uuid
       - in: query
         name: vendor
+        schema:
+          type: string
+        description: Any part of vendorName.
+      - in: query
+        name: vendorName
         schema:
           type: string
       tags:
@@ -7567,11 +7587,12 @@ components:
         pace:
           enum:
           - ahead
+          - on_target
           - on_pace
           - behind
           - null
           type: string
-          x-spec-enum-id: 12a83c140f4574d5
+          x-spec-enum-id: 5d523e85784363b2
           nullable: true
         periodTarget:
           type: integer
@@ -7616,11 +7637,12 @@ components:
         pace:
           enum:
           - ahead
+          - on_target
           - on_pace
           - behind
           - null
           type: string
-          x-spec-enum-id: 12a83c140f4574d5
+          x-spec-enum-id: 5d523e85784363b2
           nullable: true
         userId:
           type: string
@@ -8564,11 +8586,12 @@ components:
         pace:
           enum:
           - ahead
+          - on_target
           - on_pace
           - behind
           - null
           type: string
-          x-spec-enum-id: 12a83c140f4574d5
+          x-spec-enum-id: 5d523e85784363b2
           nullable: true
         periodTarget:
           type: integer

@@ -5,12 +5,16 @@ export function getInitials(fullName) {
   return initials.map((letter) => letter.toUpperCase());
 }
 
+export function formatNumber(number) {
+  return number.toLocaleString("en-US");
+}
+
 export function formatRate(rate) {
   return `$${Number.isInteger(rate) ? rate : rate.toFixed(2)}/hr`;
 }
 
 export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`) {
-  return `${count.toLocaleString("en-US")} ${count === 1 ? singularNoun : pluralNoun}`;
+  return `${formatNumber(count)} ${count === 1 ? singularNoun : pluralNoun}`;
 }
 
 /** Joins the non-empty `parts` with a middle dot. */

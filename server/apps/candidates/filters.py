@@ -18,8 +18,24 @@ SKILL_LINES = Concat(
 )
 
 
+class SkillSearchFilter(filters.CharFilter):
+    """Requires each word of the value in the row's skills or in one of `text_field_names`."""
+
+    def __init__(self, text_field_names: list[str]) -> None:
+        super().__init__(max_length=MAX_TEXT_LENGTH)
+        self.text_field_names = text_field_names
+
+    def filter(self, queryset: QuerySet, search: str) -> QuerySet:
+        for term in search.split():
+            condition = Q(skill_lines__icontains=term)
+            for field_name in self.text_field_names:
+                condition |= Q(**{f"{field_name}__icontains": term})
+            queryset = queryset.alias(skill_lines=SKILL_LINES).filter(condition)
+        return queryset
+
+
 class CandidateFilterSet(ApiFilterSet):
-    search = filters.CharFilter(method="filter_by_search", max_length=MAX_TEXT_LENGTH)
+    search = SkillSearchFilter(["full_name", "job_title", "location"])
     skill = filters.CharFilter(method="filter_by_skill", max_length=MAX_TEXT_LENGTH)
     status = filters.MultipleChoiceFilter(choices=CandidateStatus.choices, distinct=False)
     visa = filters.MultipleChoiceFilter(choices=Visa.choices, distinct=False)
@@ -35,17 +51,6 @@ class CandidateFilterSet(ApiFilterSet):
     ) -> QuerySet:
         today = get_company_date(self.request.user.company)
         return candidates.filter_visa_expiring(today) if is_enabled else candidates
-
-    def filter_by_search(self, candidates: QuerySet, name: str, search: str) -> QuerySet:
-        candidates = candidates.alias(skill_lines=SKILL_LINES)
-        for term in search.split():
-            candidates = candidates.filter(
-                Q(full_name__icontains=term)
-                | Q(skill_lines__icontains=term)
-                | Q(location__icontains=term)
-                | Q(job_title__icontains=term)
-            )
-        return candidates
 
     def filter_by_skill(self, candidates: QuerySet, name: str, skill: str) -> QuerySet:
         candidates = candidates.alias(skill_lines=SKILL_LINES)

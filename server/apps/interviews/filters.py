@@ -30,6 +30,9 @@ class InterviewFilterSet(ApiFilterSet):
     round = filters.MultipleChoiceFilter(choices=InterviewRound.choices, distinct=False)
     outcome = filters.MultipleChoiceFilter(choices=InterviewOutcome.choices, distinct=False)
     needs_outcome = filters.BooleanFilter(method="filter_needing_outcome")
+    is_counted = filters.BooleanFilter(
+        method="filter_counted", help_text="Omits cancelled and rescheduled interviews."
+    )
 
     def filter_by_period(
         self, interviews: InterviewQuerySet, name: str, period: str
@@ -48,4 +51,11 @@ class InterviewFilterSet(ApiFilterSet):
     def filter_needing_outcome(
         self, interviews: InterviewQuerySet, name: str, needs_outcome: bool
     ) -> InterviewQuerySet:
-        return interviews.filter_needing_outcome() if needs_outcome else interviews
+        if not needs_outcome:
+            return interviews
+        return interviews.filter_editable_rows(self.request.user).filter_needing_outcome()
+
+    def filter_counted(
+        self, interviews: InterviewQuerySet, name: str, is_counted: bool
+    ) -> InterviewQuerySet:
+        return interviews.filter_counted() if is_counted else interviews

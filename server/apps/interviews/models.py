@@ -58,8 +58,15 @@ class InterviewQuerySet(models.QuerySet["Interview"]):
     def filter_by_participant(self, user_id: UUID) -> Self:
         return self.filter(models.Q(user_id=user_id) | models.Q(support_user_id=user_id))
 
+    def filter_editable_rows(self, user: User) -> Self:
+        return self.all() if user.is_admin else self.filter_by_participant(user.id)
+
     def filter_open(self) -> Self:
         return self.filter(outcome=InterviewOutcome.SCHEDULED)
+
+    def filter_counted(self) -> Self:
+        """Select the interviews that count in totals and earn points."""
+        return self.exclude(outcome__in=[InterviewOutcome.CANCELLED, InterviewOutcome.RESCHEDULED])
 
     def filter_needing_outcome(self) -> Self:
         """Select the open interviews that have ended."""

@@ -8,10 +8,8 @@ from django.db.models import Count, F, Func, IntegerField, Q, QuerySet, Value
 
 from apps.accounts.models import User
 from apps.companies.periods import Period
-from apps.interviews.models import Interview, InterviewOutcome
+from apps.interviews.models import Interview
 from apps.submissions.models import Placement, Submission
-
-UNCOUNTED_OUTCOMES = (InterviewOutcome.CANCELLED, InterviewOutcome.RESCHEDULED)
 
 
 @dataclass(frozen=True)
@@ -59,7 +57,7 @@ class Activity:
 SUBMISSIONS = Activity("submission", Submission.objects.all(), "submitted_at")
 INTERVIEWS = Activity(
     "interview",
-    Interview.objects.exclude(outcome__in=UNCOUNTED_OUTCOMES),
+    Interview.objects.filter_counted(),
     "starts_at",
     user_fields=("user_id", "support_user_id"),
 )

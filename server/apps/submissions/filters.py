@@ -14,7 +14,7 @@ from apps.requirements.models import Requirement
 from apps.submissions.models import PlacementQuerySet, SubmissionQuerySet, SubmissionStatus
 from apps.submissions.services.names import NameColumn, list_matching_names
 
-FILTERS_AVAILABLE_TO_SUPPORT = {"candidateId", "vendor", "client"}
+FILTERS_AVAILABLE_TO_SUPPORT = {"candidateId", "vendor", "vendorName", "client"}
 
 
 class CompanyDateFilter(filters.DateFilter):
@@ -48,19 +48,30 @@ class SubmissionFilterSet(SupportRestrictedFilterSet):
     date_from = CompanyDateFilter(field_name="submitted_at", lookup_expr="gte")
     date_to = CompanyDateFilter(field_name="submitted_at", lookup_expr="lt")
     requirement_id = VisibleRowFilter(Requirement)
-    vendor = filters.CharFilter("vendor_name", method="filter_by_name", max_length=MAX_TEXT_LENGTH)
-    client = filters.CharFilter("client", method="filter_by_name", max_length=MAX_TEXT_LENGTH)
+    vendor = filters.CharFilter(
+        method="filter_by_vendor", max_length=MAX_TEXT_LENGTH, help_text="Any part of vendorName."
+    )
+    vendor_name = filters.CharFilter(method="filter_by_whole_name", max_length=MAX_TEXT_LENGTH)
+    client = filters.CharFilter(method="filter_by_whole_name", max_length=MAX_TEXT_LENGTH)
     status = filters.MultipleChoiceFilter(choices=SubmissionStatus.choices, distinct=False)
     is_quiet = filters.BooleanFilter(method="filter_quiet")
 
-    def filter_by_name(self, submissions: QuerySet, column: NameColumn, text: str) -> QuerySet:
+    def filter_by_vendor(self, submissions: QuerySet, name: str, text: str) -> QuerySet:
         # Only an admin sees too many rows to compare each with `text`.
         if self.request.user.is_admin:
-            return submissions.filter(**{f"{column}__in": list_matching_names(column, text)})
-        return submissions.filter(**{f"{column}__icontains": text})
+            return submissions.filter(vendor_name__in=list_matching_names("vendor_name", text))
+        return submissions.filter(vendor_name__icontains=text)
+
+    def filter_by_whole_name(
+        self, submissions: QuerySet, column: NameColumn, text: str
+    ) -> QuerySet:
+        names = [name for name in list_matching_names(column, text) if name.lower() == text.lower()]
+        return submissions.filter(**{f"{column}__in": names})
 
     def filter_quiet(self, submissions: SubmissionQuerySet, name: str, is_quiet: bool) -> QuerySet:
-        return submissions.filter_quiet() if is_quiet else submissions
+        if not is_quiet:
+            return submissions
+        return submissions.filter_editable_rows(self.request.user).filter_quiet()
 
 
 class PlacementFilterSet(SupportRestrictedFilterSet):

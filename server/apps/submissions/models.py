@@ -3,6 +3,7 @@ from typing import Self
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db import models
+from django.db.models.lookups import LessThanOrEqual
 from django.utils import timezone
 
 from apps.accounts.models import RECRUITER_ROLES, User
@@ -12,8 +13,8 @@ from apps.core.models import MAX_TEXT_LENGTH, CompanyModel, SyncedModel
 from apps.requirements.models import Requirement
 
 QUIET_THRESHOLD = timedelta(days=5)
-# Most submissions never get an answer. Past this age, one no longer needs a follow-up.
-MAX_QUIET_AGE = timedelta(days=30)
+# A submission that is older than this when it is stored, as in an import, needs no follow-up.
+MAX_TRACKED_ENTRY_DELAY = timedelta(days=30)
 ENDING_SOON_THRESHOLD = timedelta(days=30)
 
 
@@ -26,6 +27,10 @@ class SubmissionStatus(models.TextChoices):
 
 
 OPEN_SUBMISSION_STATUSES = (SubmissionStatus.SUBMITTED, SubmissionStatus.INTERVIEW)
+AWAITING_ANSWER_CONDITION = models.Q(
+    LessThanOrEqual(models.F("created_at") - models.F("submitted_at"), MAX_TRACKED_ENTRY_DELAY),
+    status=SubmissionStatus.SUBMITTED,
+)
 
 
 def build_visible_candidate_condition(user: User) -> models.Q:
@@ -66,13 +71,14 @@ class SubmissionQuerySet(models.QuerySet["Submission"]):
         rows = self.select_related("candidate", "placement")
         return rows.only(*field_names, "candidate__full_name", "placement")
 
+    def filter_editable_rows(self, user: User) -> Self:
+        return self.all() if user.is_admin else self.filter(user=user)
+
     def filter_quiet(self) -> Self:
         """Select the unanswered submissions that were not sent or followed up recently."""
-        now = timezone.now()
-        return self.filter(
-            status=SubmissionStatus.SUBMITTED,
-            submitted_at__range=(now - MAX_QUIET_AGE, now - QUIET_THRESHOLD),
-        ).exclude(followed_up_at__gt=now - QUIET_THRESHOLD)
+        cutoff = timezone.now() - QUIET_THRESHOLD
+        unanswered_rows = self.filter(AWAITING_ANSWER_CONDITION, submitted_at__lte=cutoff)
+        return unanswered_rows.exclude(followed_up_at__gt=cutoff)
 
 
 class Submission(SyncedModel):
@@ -123,9 +129,13 @@ class Submission(SyncedModel):
             models.Index(name="submission_vendor", fields=["company", "vendor_name"]),
             models.Index(name="submission_client", fields=["company", "client"]),
             models.Index(
-                name="submission_status",
-                fields=["company", "status", "submitted_at", "id"],
-                include=["followed_up_at"],
+                name="submission_status", fields=["company", "status", "submitted_at", "id"]
+            ),
+            models.Index(
+                name="submission_awaiting_answer",
+                fields=["company", "submitted_at", "id"],
+                include=["user", "followed_up_at"],
+                condition=AWAITING_ANSWER_CONDITION,
             ),
             models.Index(
                 name="submission_requirement",

@@ -18,8 +18,8 @@ export function ScoreScreen({ navigation, route }) {
   const user = useCurrentUser();
   const { timeZone } = user.company;
   const today = getDateString(useNow(), timeZone);
-  const [kind, setKind] = useState(user.role === "support" ? "interview" : "submission");
   const row = useRankings(filters).data?.rows.find((item) => item.userId === userId);
+  const [kind, setKind] = useState(row?.role === "support" ? "interview" : "submission");
   const query = useScoreRecords({ userId, kind, period, date });
   const activity = findActivityKind(kind);
   const isOwn = userId === user.id;

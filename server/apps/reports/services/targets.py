@@ -19,6 +19,7 @@ ON_PACE_RATIO = 0.9
 
 class Pace(TextChoices):
     AHEAD = "ahead"
+    ON_TARGET = "on_target"
     ON_PACE = "on_pace"
     BEHIND = "behind"
 
@@ -35,10 +36,13 @@ class Target:
         return Target(**{name: value + getattr(other, name) for name, value in vars(self).items()})
 
     def get_pace(self, submission_count: int) -> Pace | None:
-        if round(self.through_today) == 0:
+        due_count = round(self.through_today)
+        if due_count == 0:
             return None
-        if submission_count >= round(self.through_today):
+        if submission_count > due_count:
             return Pace.AHEAD
+        if submission_count == due_count:
+            return Pace.ON_TARGET
         # Today is still in progress, so only completed days can put a user behind.
         if submission_count >= ON_PACE_RATIO * self.through_yesterday:
             return Pace.ON_PACE

@@ -49,6 +49,28 @@ def test_week_of_a_clock_change_ends_at_company_midnight(company, recruiter_clie
     assert (rankings["startDate"], rankings["endDate"]) == ("2027-03-14", "2027-03-20")
 
 
+def test_interview_total_matches_the_list_that_it_opens(recruiter, admin_client):
+    for outcome in ["scheduled", "no_show", "cancelled", "rescheduled"]:
+        InterviewFactory(user=recruiter, outcome=outcome)
+    insights = admin_client.get("/insights").json()
+    filters = {"dateFrom": insights["startDate"], "dateTo": insights["endDate"], "isCounted": True}
+
+    rows = admin_client.get("/interviews", filters).json()["results"]
+
+    assert len(rows) == insights["interviewCount"] == 2
+
+
+@pytest.mark.parametrize(("group", "filter_name"), [("vendor", "vendorName"), ("client", "client")])
+def test_breakdown_row_matches_the_list_that_it_opens(recruiter, admin_client, group, filter_name):
+    for name in ["Apex", "APEX", "Apex Systems"]:
+        SubmissionFactory(user=recruiter, vendor_name=name, client=name)
+    top_group = admin_client.get("/insights/breakdown", {"group": group}).json()["groups"][0]
+
+    rows = admin_client.get("/submissions", {filter_name: top_group["name"]}).json()["results"]
+
+    assert len(rows) == top_group["submittedCount"] == 2
+
+
 def test_reports_agree_on_every_kind_of_activity(
     recruiter, support, recruiter_client, admin_client
 ):

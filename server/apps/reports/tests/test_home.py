@@ -9,17 +9,19 @@ from tests.rows import update_row
 LAST_WEEK = "2027-03-10T17:00Z"
 
 # The Home field, the list that it opens, and a function that creates one such record for a user.
+OUTCOME_CASE = (
+    "missingOutcomeCount",
+    "/interviews?needsOutcome=true&period=past",
+    lambda user: InterviewFactory(user=user, starts_at=LAST_WEEK),
+)
+QUIET_CASE = (
+    "quietSubmissionCount",
+    "/submissions?isQuiet=true",
+    lambda user: SubmissionFactory(user=user, submitted_at=LAST_WEEK),
+)
 ATTENTION_CASES = [
-    (
-        "missingOutcomeCount",
-        "/interviews?needsOutcome=true",
-        lambda user: InterviewFactory(user=user, starts_at=LAST_WEEK),
-    ),
-    (
-        "quietSubmissionCount",
-        "/submissions?isQuiet=true",
-        lambda user: SubmissionFactory(user=user, submitted_at=LAST_WEEK),
-    ),
+    OUTCOME_CASE,
+    QUIET_CASE,
     (
         "unsubmittedRequirementCount",
         "/requirements?hasNoSubmissions=true",
@@ -89,11 +91,16 @@ def test_attention_count_matches_the_users_list(
     assert count == len(recruiter_client.get(list_path).json()["results"]) == 1
 
 
-def test_attention_count_of_an_admin_covers_the_company(recruiter, tech_recruiter, admin_client):
-    CandidateFactory(owner=recruiter)
-    CandidateFactory(owner=tech_recruiter)
+@pytest.mark.parametrize(("field_name", "list_path", "create_record"), ATTENTION_CASES)
+def test_attention_count_of_an_admin_matches_the_company_list(
+    recruiter, tech_recruiter, admin_client, field_name, list_path, create_record
+):
+    create_record(recruiter)
+    create_record(tech_recruiter)
 
-    assert admin_client.get("/home").json()["idleCandidateCount"] == 2
+    count = admin_client.get("/home").json()[field_name]
+
+    assert count == len(admin_client.get(list_path).json()["results"]) == 2
 
 
 def test_attention_count_stops_at_100(recruiter, recruiter_client):

@@ -60,7 +60,7 @@ def test_trend_target_is_for_one_bucket(company, admin_client, period, expected_
 
 @pytest.mark.parametrize(
     ("submission_count", "expected_pace"),
-    [(1, "behind"), (2, "on_pace"), (3, "on_pace"), (4, "ahead")],
+    [(1, "behind"), (2, "on_pace"), (3, "on_pace"), (4, "on_target"), (5, "ahead")],
 )
 def test_pace_on_the_second_working_day(company, admin_client, submission_count, expected_pace):
     SubmissionFactory.create_batch(submission_count, user=create_recruiter(company))

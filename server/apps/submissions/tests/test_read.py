@@ -97,7 +97,8 @@ def test_date_filters_are_inclusive_in_company_time(recruiter, recruiter_client)
 
 @pytest.mark.parametrize("client_name", ["recruiter_client", "admin_client"])
 @pytest.mark.parametrize(
-    "params", [{"vendor": "kestrel"}, {"vendor": "%"}, {"client": "HEALTH"}, {"status": "rejected"}]
+    "params",
+    [{"vendor": "kestrel"}, {"vendor": "%"}, {"client": "corvia HEALTH"}, {"status": "rejected"}],
 )
 def test_filter_selects_the_matching_submission(request, recruiter, client_name, params):
     SubmissionFactory(user=recruiter)
@@ -118,6 +119,12 @@ def test_related_id_filter_selects_its_rows(
     assert list_clients(admin_client, **{filter_name: row[filter_name]}) == ["Halden Bank"]
 
 
+def test_client_filter_ignores_a_part_of_a_name(recruiter, recruiter_client):
+    SubmissionFactory(user=recruiter, client="Corvia Health")
+
+    assert list_clients(recruiter_client, client="Corvia") == []
+
+
 def test_filter_by_a_hidden_candidate_is_not_found(tech_recruiter_client, candidate):
     response = tech_recruiter_client.get("/submissions", {"candidateId": candidate.id})
 
@@ -136,7 +143,8 @@ def test_invalid_filter_is_refused(recruiter_client, params):
         ("submitted", 5, None, True),
         ("submitted", 20, 4.99, False),
         ("submitted", 20, 5, True),
-        ("submitted", 31, None, False),
+        ("submitted", 60, None, True),
+        ("submitted", 60, 5, True),
         ("interview", 6, None, False),
         ("rejected", 6, None, False),
     ],
@@ -148,8 +156,18 @@ def test_quiet_means_five_days_without_an_answer_or_follow_up(
         user=recruiter,
         status=status,
         submitted_at=subtract_days(age_days),
+        created_at=subtract_days(age_days),
         followed_up_at=subtract_days(follow_up_age_days),
     )
+
+    assert bool(list_clients(recruiter_client, isQuiet=True)) is is_quiet
+
+
+@pytest.mark.parametrize(("age_days", "is_quiet"), [(29, True), (31, False)])
+def test_submission_stored_over_30_days_late_is_not_quiet(
+    recruiter, recruiter_client, age_days, is_quiet
+):
+    SubmissionFactory(user=recruiter, submitted_at=subtract_days(age_days))
 
     assert bool(list_clients(recruiter_client, isQuiet=True)) is is_quiet
 

@@ -15,12 +15,12 @@ import {
   EMAIL_RULES,
   LONG_TEXT_RULES,
   OPTIONAL_TEXT_RULES,
-  RATE_RULES,
 } from "../../../helpers/formRules";
 import { RECRUITER_AND_ADMIN_ROLES } from "../../../helpers/roles";
 import { ColleagueField } from "../../colleagues";
 import { useCurrentUser } from "../../session";
-import { CANDIDATE_STATUSES, RATE_TERMS_LABELS, VISA_LABELS } from "../lib/candidateLabels";
+import { CANDIDATE_STATUSES, VISA_LABELS } from "../lib/candidateLabels";
+import { RateFields } from "./RateFields";
 import { SkillsField } from "./SkillsField";
 
 const EXPERIENCE_RULES = createDecimalRules({
@@ -30,7 +30,6 @@ const EXPERIENCE_RULES = createDecimalRules({
   isRequired: true,
 });
 const PHONE_RULES = { maxLength: { value: 40, message: "Use 40 characters or fewer" } };
-const RATE_TERMS_OPTIONS = [{ value: null, label: "Not set" }, ...createOptions(RATE_TERMS_LABELS)];
 
 function ProfileFields() {
   return (
@@ -87,17 +86,7 @@ function MarketingFields() {
         rules={OPTIONAL_TEXT_RULES}
         autoCapitalize="words"
       />
-      <Row align="flex-start">
-        <TextField
-          name="rate"
-          label="Rate ($/hr)"
-          placeholder="Optional"
-          rules={RATE_RULES}
-          inputMode="decimal"
-          isFlexible
-        />
-        <SelectField name="rateTerms" label="Terms" options={RATE_TERMS_OPTIONS} isFlexible />
-      </Row>
+      <RateFields />
       <DateField name="availableFrom" label="Available from" placeholder="Now" isClearable />
       <DateField name="visaExpiresOn" label="Visa expires" placeholder="Optional" isClearable />
       <TextField

@@ -1,5 +1,6 @@
-import { AppText, Card } from "../../../components";
-import { formatNumber, formatShare } from "../lib/insightLabels";
+import { AppText, Card, Column } from "../../../components";
+import { formatNumber } from "../../../helpers/format";
+import { formatShare } from "../lib/insightLabels";
 import { MeterRow } from "./MeterRow";
 
 const STAGES = [
@@ -8,12 +9,18 @@ const STAGES = [
   { label: "Placed", countField: "placedCount", tone: "success" },
 ];
 
-export function FunnelCard({ funnel }) {
+export function FunnelCard({ funnel, periodLabel }) {
   return (
     <Card>
-      <AppText role="heading" aria-level={2} variant="strong">
-        How far these submissions got
-      </AppText>
+      <Column gap="none">
+        <AppText role="heading" aria-level={2} variant="strong">
+          Submissions: how far they got
+        </AppText>
+        <AppText variant="secondary">
+          Only those sent during {periodLabel}. The totals above also count interviews and
+          placements from earlier ones.
+        </AppText>
+      </Column>
       {STAGES.map(({ label, countField, tone }, index) => (
         <MeterRow
           key={label}

@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+
 import {
   AppText,
   Card,
@@ -7,12 +9,13 @@ import {
   Skeleton,
   SkeletonBlock,
 } from "../../../components";
-import { joinParts } from "../../../helpers/format";
+import { formatNumber, joinParts } from "../../../helpers/format";
 import { useBreakdown } from "../hooks/useInsightQueries";
-import { formatNumber, formatShare } from "../lib/insightLabels";
+import { formatShare } from "../lib/insightLabels";
 import { MeterRow } from "./MeterRow";
 
 const SKELETON_ROW_COUNT = 8;
+const FILTER_NAMES_BY_GROUP = { vendor: "vendorName", client: "client" };
 
 function GroupSkeleton() {
   return (
@@ -30,7 +33,17 @@ function GroupSkeleton() {
   );
 }
 
-function GroupList({ group, funnels }) {
+function GroupList({ group, funnels, selection }) {
+  const navigation = useNavigation();
+
+  function openSubmissions(name) {
+    navigation.push("Submissions", {
+      [FILTER_NAMES_BY_GROUP[group]]: name,
+      dateFrom: selection.startDate,
+      dateTo: selection.endDate,
+    });
+  }
+
   if (funnels.length === 0) {
     return <EmptyState isCompact icon="business" title="No submissions this period" />;
   }
@@ -50,6 +63,7 @@ function GroupList({ group, funnels }) {
           )}
           ratio={submittedCount / funnels[0].submittedCount}
           tone="accent"
+          onPress={() => openSubmissions(name)}
         />
       ))}
     </Card>
@@ -61,7 +75,7 @@ export function GroupBreakdown({ group, selection }) {
   const query = useBreakdown(group, selection.parameters);
   return (
     <QueryContent query={query} skeleton={<GroupSkeleton />}>
-      {({ groups }) => <GroupList group={group} funnels={groups} />}
+      {({ groups }) => <GroupList group={group} funnels={groups} selection={selection} />}
     </QueryContent>
   );
 }

@@ -6,7 +6,11 @@ import { AppText, Icon, ProgressBar, Row, Touchable } from "../../../components"
 /** A labelled bar. `note` precedes `value`, and `detail` is a line under the bar. */
 export function MeterRow({ label, note, value, detail, ratio, tone, onPress }) {
   return (
-    <Touchable accessible onPress={onPress} style={[styles.meter, onPress && styles.pressable]}>
+    <Touchable
+      accessible
+      onPress={onPress}
+      style={[styles.meter, onPress && !detail && styles.touchTarget]}
+    >
       <Row gap="xs">
         <AppText variant="label" numberOfLines={2} style={styles.label}>
           {label}
@@ -24,7 +28,8 @@ export function MeterRow({ label, note, value, detail, ratio, tone, onPress }) {
 
 const styles = StyleSheet.create({
   meter: { gap: spacing.xs, justifyContent: "center" },
-  pressable: { minHeight: MIN_TOUCH_SIZE, marginVertical: -spacing.xs },
+  // Without a detail line, the content is shorter than a touch target.
+  touchTarget: { minHeight: MIN_TOUCH_SIZE, marginVertical: -spacing.xs },
   label: { flex: 1 },
   figures: { maxWidth: "60%" },
 });

@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { Card, EmptyState, TextButton } from "../../../components";
-import { describePace, formatNumber } from "../lib/insightLabels";
+import { formatNumber } from "../../../helpers/format";
+import { describePace } from "../lib/insightLabels";
 import { MeterRow } from "./MeterRow";
 
 const PAGE_SIZE = 25;

@@ -8,7 +8,9 @@ export function PeriodSummary({ insights, selection }) {
     <>
       <TotalsCard insights={insights} selection={selection} />
       <TrendCard insights={insights} selection={selection} />
-      {insights.funnel.submittedCount > 0 && <FunnelCard funnel={insights.funnel} />}
+      {insights.funnel.submittedCount > 0 && (
+        <FunnelCard funnel={insights.funnel} periodLabel={selection.label} />
+      )}
     </>
   );
 }

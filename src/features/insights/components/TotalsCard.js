@@ -1,7 +1,7 @@
 import { AppText, Badge, GradientCard, ProgressBar, Row } from "../../../components";
-import { formatCount } from "../../../helpers/format";
+import { formatCount, formatNumber } from "../../../helpers/format";
 import { ACTIVITY_KINDS, ActivityTotals, findActivityKind } from "../../periods";
-import { describePace, formatNumber } from "../lib/insightLabels";
+import { describePace } from "../lib/insightLabels";
 
 const SUPPORT_ACTIVITIES = [findActivityKind("interview")];
 

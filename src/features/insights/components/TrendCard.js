@@ -2,8 +2,8 @@ import Svg, { Line } from "react-native-svg";
 
 import { useTheme } from "../../../assets/theme";
 import { AppText, Card, Row } from "../../../components";
+import { formatNumber } from "../../../helpers/format";
 import { findActivityKind } from "../../periods";
-import { formatNumber } from "../lib/insightLabels";
 import { TrendChart } from "./TrendChart";
 
 function TargetLegend({ target }) {

@@ -4,8 +4,9 @@ import { BarChart } from "react-native-gifted-charts";
 
 import { spacing, useTheme } from "../../../assets/theme";
 import { AppText } from "../../../components";
+import { formatNumber } from "../../../helpers/format";
 import { formatDateAs } from "../../../helpers/time";
-import { describeTrend, formatNumber } from "../lib/insightLabels";
+import { describeTrend } from "../lib/insightLabels";
 
 const PLOT_HEIGHT = 104;
 const CHART_HEIGHT = 144;

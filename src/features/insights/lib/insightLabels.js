@@ -3,6 +3,7 @@ import { formatDate, formatDateAs } from "../../../helpers/time";
 
 const PACES = {
   ahead: { tone: "success", currentLabel: "Ahead", finalLabel: "Target met" },
+  on_target: { tone: "success", currentLabel: "On target", finalLabel: "Target met" },
   on_pace: { tone: "accent", currentLabel: "On pace", finalLabel: "Close" },
   behind: { tone: "warning", currentLabel: "Behind", finalLabel: "Missed" },
 };
@@ -12,10 +13,6 @@ const NO_PACE = { tone: "neutral", currentLabel: "No target", finalLabel: "No ta
 export function describePace(pace, isCurrent) {
   const { tone, currentLabel, finalLabel } = PACES[pace] ?? NO_PACE;
   return { tone, label: isCurrent ? currentLabel : finalLabel };
-}
-
-export function formatNumber(number) {
-  return number.toLocaleString("en-US");
 }
 
 export function formatShare(count, total) {

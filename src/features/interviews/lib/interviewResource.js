@@ -1,14 +1,15 @@
 import { getServerNow } from "../../../api/serverClock";
 import { getDateString } from "../../../helpers/time";
 import { fetchInterview, fetchInterviewPage } from "../api/interviewApi";
-import { isParticipant } from "./interviewAccess";
+import { canEditInterview, isParticipant } from "./interviewAccess";
 import { formatInterviewTitle } from "./interviewLabels";
 import { getInterviewPhase, hasStarted } from "./interviewTimes";
 
 const EQUALITY_FILTER_NAMES = ["candidateId", "submissionId", "round", "outcome"];
+const UNCOUNTED_OUTCOMES = ["cancelled", "rescheduled"];
 
 function matchesFilters(interview, filters, user) {
-  const { period, userId, dateFrom, dateTo, needsOutcome } = filters;
+  const { period, userId, dateFrom, dateTo, needsOutcome, isCounted } = filters;
   const now = getServerNow();
   const getCompanyDate = () => getDateString(interview.startsAt, user.company.timeZone);
   return (
@@ -19,7 +20,9 @@ function matchesFilters(interview, filters, user) {
     (!userId || isParticipant(interview, userId)) &&
     (!dateFrom || getCompanyDate() >= dateFrom) &&
     (!dateTo || getCompanyDate() <= dateTo) &&
-    (!needsOutcome || getInterviewPhase(interview, now) === "ended")
+    (!isCounted || !UNCOUNTED_OUTCOMES.includes(interview.outcome)) &&
+    (!needsOutcome ||
+      (getInterviewPhase(interview, now) === "ended" && canEditInterview(interview, user)))
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { MIN_TOUCH_SIZE } from "../../../assets/theme";
 import { AppText, Row, Touchable } from "../../../components";
-import { formatCount } from "../../../helpers/format";
+import { formatCount, formatNumber } from "../../../helpers/format";
 import { ACTIVITY_KINDS } from "../lib/activityKinds";
 
 const MAX_DISPLAY_COUNT = 999;
@@ -14,15 +14,15 @@ export function ActivityTotals({ counts, filters, activities = ACTIVITY_KINDS })
   const hasLongFigure = activities.some(({ countField }) => counts[countField] > MAX_DISPLAY_COUNT);
   return (
     <Row gap="sm" canWrap>
-      {activities.map(({ kind, label, singularLabel, countField, routeName }) => (
+      {activities.map(({ kind, label, singularLabel, countField, routeName, routeFilters }) => (
         <Touchable
           key={kind}
           aria-label={formatCount(counts[countField], kind)}
-          onPress={() => navigation.push(routeName, filters)}
+          onPress={() => navigation.push(routeName, { ...filters, ...routeFilters })}
           style={styles.figure}
         >
           <AppText variant={hasLongFigure ? "title" : "display"} color="onPrimary">
-            {counts[countField].toLocaleString("en-US")}
+            {formatNumber(counts[countField])}
           </AppText>
           <AppText variant="label" color="onPrimary">
             {counts[countField] === 1 ? singularLabel : label}

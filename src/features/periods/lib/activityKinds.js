@@ -15,6 +15,7 @@ export const ACTIVITY_KINDS = [
     singularLabel: "Interview",
     countField: "interviewCount",
     routeName: "Interviews",
+    routeFilters: { isCounted: true },
     icon: "calendar",
     tone: "violet",
   },

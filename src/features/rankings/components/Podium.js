@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { lightTheme, radius, spacing } from "../../../assets/theme";
 import { AppText, GradientCard, Icon, Row, Touchable } from "../../../components";
-import { formatCount, getInitials } from "../../../helpers/format";
+import { formatCount, formatNumber, getInitials } from "../../../helpers/format";
 import { formatOrdinal, formatShortName, hasActivity } from "../lib/rankingLabels";
 
 const STEPS = [
@@ -32,7 +32,7 @@ function PodiumStep({ rank, minHeight, row, onPress }) {
       </View>
       {row && <StepText variant="label">{formatShortName(row.fullName)}</StepText>}
       <View style={[styles.block, { minHeight }]}>
-        <StepText variant="title">{row ? row.points.toLocaleString("en-US") : "–"}</StepText>
+        <StepText variant="title">{row ? formatNumber(row.points) : "–"}</StepText>
         <Row gap="xs">
           {rank === 1 && <Icon name="trophy" size={12} color="onPrimary" />}
           <StepText variant="caption">{formatOrdinal(rank)}</StepText>

@@ -3,6 +3,7 @@ import Animated from "react-native-reanimated";
 
 import { radius, spacing, useTheme } from "../../../assets/theme";
 import { AppText, Column, Icon, Row, Touchable } from "../../../components";
+import { formatNumber } from "../../../helpers/format";
 import { useRankTransition } from "../hooks/useRankTransition";
 import { describeRow, formatActivity, formatGap, hasActivity } from "../lib/rankingLabels";
 
@@ -50,7 +51,7 @@ export function RankingRow({ row, isOwn, isFirst, isLast, onPress }) {
             </AppText>
           )}
         </Column>
-        <AppText variant="title">{row.points.toLocaleString("en-US")}</AppText>
+        <AppText variant="title">{formatNumber(row.points)}</AppText>
       </Touchable>
     </Animated.View>
   );

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 
 import { lightTheme, radius, spacing } from "../../../assets/theme";
 import { AppText, Column, GradientCard, Row } from "../../../components";
-import { formatCount } from "../../../helpers/format";
+import { formatCount, formatNumber } from "../../../helpers/format";
 import { ACTIVITY_KINDS } from "../../periods";
 import { useCurrentUser } from "../../session";
 import { formatStanding } from "../lib/rankingLabels";
@@ -26,7 +26,7 @@ export function ScoreCard({ row }) {
               {formatCount(row[countField], kind)} × {pointWeights[kind]}
             </AppText>
             <AppText variant="strong" color="onPrimary">
-              {(row[countField] * pointWeights[kind]).toLocaleString("en-US")}
+              {formatNumber(row[countField] * pointWeights[kind])}
             </AppText>
           </Row>
         ))}

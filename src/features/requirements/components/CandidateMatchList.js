@@ -1,3 +1,7 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+
+import { spacing } from "../../../assets/theme";
 import {
   Avatar,
   Badge,
@@ -6,6 +10,7 @@ import {
   EmptyState,
   ListRow,
   QueryContent,
+  Row,
   RowGroup,
 } from "../../../components";
 import { formatRate, joinParts } from "../../../helpers/format";
@@ -13,6 +18,7 @@ import { formatExperience } from "../../candidates";
 import { useCandidateMatches } from "../hooks/useRequirementQueries";
 
 function CandidateMatchRow({ match, requirement, onSubmit }) {
+  const navigation = useNavigation();
   const { candidate, sharedSkills, isSubmitted } = match;
   const profileText = joinParts(
     `${sharedSkills.length} of ${requirement.skills.length} skills`,
@@ -29,12 +35,17 @@ function CandidateMatchRow({ match, requirement, onSubmit }) {
     />
   );
   return (
-    <ListRow
-      leading={<Avatar name={candidate.fullName} />}
-      title={candidate.fullName}
-      subtitle={`${profileText}\n${sharedSkills.join(", ")}`}
-      trailing={isSubmitted ? <Badge icon="checkmark" tone="success" label="Sent" /> : submitButton}
-    />
+    <Row gap="none" style={styles.row}>
+      <ListRow
+        leading={<Avatar name={candidate.fullName} />}
+        title={candidate.fullName}
+        subtitle={`${profileText}\n${sharedSkills.join(", ")}`}
+        onPress={() => navigation.push("CandidateDetail", { candidateId: candidate.id })}
+        trailing={false}
+        style={styles.profile}
+      />
+      {isSubmitted ? <Badge icon="checkmark" tone="success" label="Sent" /> : submitButton}
+    </Row>
   );
 }
 
@@ -67,3 +78,8 @@ export function CandidateMatchList({ requirement, onSubmit }) {
     </QueryContent>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingRight: spacing.md },
+  profile: { flex: 1 },
+});

@@ -1,16 +1,12 @@
-import { Row, SectionHeader, SelectField, TextField } from "../../../components";
-import { createOptions } from "../../../helpers/format";
+import { Row, SectionHeader, TextField } from "../../../components";
 import {
   createRequiredTextRules,
   LONG_TEXT_RULES,
   OPTIONAL_TEXT_RULES,
-  RATE_RULES,
 } from "../../../helpers/formRules";
-import { RATE_TERMS_LABELS, SkillsField } from "../../candidates";
+import { RateFields, SkillsField } from "../../candidates";
 import { DIRECT_CLIENT } from "../lib/requirementLabels";
 import { AssigneesField } from "./AssigneesField";
-
-const RATE_TERMS_OPTIONS = [{ value: null, label: "Not set" }, ...createOptions(RATE_TERMS_LABELS)];
 
 export function RequirementFormFields() {
   return (
@@ -55,17 +51,7 @@ export function RequirementFormFields() {
         rules={createRequiredTextRules("Enter the location")}
         autoCapitalize="words"
       />
-      <Row align="flex-start">
-        <TextField
-          name="rate"
-          label="Rate ($/hr)"
-          placeholder="Optional"
-          rules={RATE_RULES}
-          inputMode="decimal"
-          isFlexible
-        />
-        <SelectField name="rateTerms" label="Terms" options={RATE_TERMS_OPTIONS} isFlexible />
-      </Row>
+      <RateFields />
       <SkillsField label="Skills" />
       <SectionHeader title="Team" />
       <AssigneesField />

@@ -14,6 +14,12 @@ export function SubmissionFilters({ filters, onChange }) {
       {filters.isQuiet && (
         <ActiveFilterChip label="Needs follow-up" onClear={() => onChange({ isQuiet: false })} />
       )}
+      {filters.vendorName && (
+        <ActiveFilterChip
+          label={filters.vendorName}
+          onClear={() => onChange({ vendorName: undefined })}
+        />
+      )}
       {filters.client && (
         <ActiveFilterChip label={filters.client} onClear={() => onChange({ client: undefined })} />
       )}
@@ -23,7 +29,9 @@ export function SubmissionFilters({ filters, onChange }) {
         onChange={onChange}
       />
       <RecruiterFilterChip value={filters.userId} onChange={(userId) => onChange({ userId })} />
-      <VendorFilterChip value={filters.vendor} onChange={(vendor) => onChange({ vendor })} />
+      {!filters.vendorName && (
+        <VendorFilterChip value={filters.vendor} onChange={(vendor) => onChange({ vendor })} />
+      )}
       <FilterChip
         label="Status"
         options={createOptions(SUBMISSION_STATUSES)}

@@ -8,6 +8,10 @@ function includesText(text, part = "") {
   return text.toLowerCase().includes(part.toLowerCase());
 }
 
+function isSameName(name, filterName) {
+  return !filterName || name.toLowerCase() === filterName.toLowerCase();
+}
+
 function isInDateRange({ submittedAt }, { dateFrom, dateTo }, timeZone) {
   if (!dateFrom && !dateTo) return true;
   const date = getDateString(submittedAt, timeZone);
@@ -22,7 +26,8 @@ function matchesFilters(submission, filters, user) {
       (name) => !filters[name] || [filters[name]].flat().includes(submission[name]),
     ) &&
     includesText(submission.vendorName, filters.vendor) &&
-    includesText(submission.client, filters.client) &&
+    isSameName(submission.vendorName, filters.vendorName) &&
+    isSameName(submission.client, filters.client) &&
     isInDateRange(submission, filters, user.company.timeZone)
   );
 }

@@ -11,7 +11,8 @@ const SUBMISSION = {
 it.each([
   [{}, true],
   [{ vendor: "KESTREL", status: "submitted" }, true],
-  [{ client: "Corvia" }, false],
+  [{ vendorName: "kestrel it" }, true],
+  [{ client: "Halden" }, false],
   [{ status: ["rejected", "placed"] }, false],
   [{ dateFrom: "2027-03-15", dateTo: "2027-03-15" }, true],
   [{ dateTo: "2027-03-14" }, false],
