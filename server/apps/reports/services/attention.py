@@ -15,9 +15,11 @@ def get_attention_home(user: User) -> dict[str, int]:
     if user.is_support:
         return {}
     today = get_company_date(user.company)
+    interviews = Interview.objects.filter_editable_rows(user)
+    submissions = Submission.objects.filter_editable_rows(user)
     rows_by_field: dict[str, Any] = {
-        "missing_outcome_count": Interview.objects.filter_needing_outcome(),
-        "quiet_submission_count": Submission.objects.filter_quiet(),
+        "missing_outcome_count": interviews.filter_needing_outcome(),
+        "quiet_submission_count": submissions.filter_quiet(),
         "unsubmitted_requirement_count": Requirement.objects.filter_without_submissions(),
         "idle_candidate_count": Candidate.objects.filter_idle(),
         "expiring_visa_count": Candidate.objects.filter_visa_expiring(today),

@@ -103,6 +103,17 @@ def test_attention_count_of_an_admin_matches_the_company_list(
     assert count == len(admin_client.get(list_path).json()["results"]) == 2
 
 
+@pytest.mark.parametrize(("field_name", "list_path", "create_record"), [OUTCOME_CASE, QUIET_CASE])
+def test_attention_omits_a_colleagues_record_that_the_user_cannot_change(
+    recruiter, tech_recruiter, recruiter_client, field_name, list_path, create_record
+):
+    update_row(create_record(tech_recruiter).candidate, owner=recruiter)
+
+    count = recruiter_client.get("/home").json()[field_name]
+
+    assert count == len(recruiter_client.get(list_path).json()["results"]) == 0
+
+
 def test_attention_count_stops_at_100(recruiter, recruiter_client):
     CandidateFactory.create_batch(101, owner=recruiter)
 

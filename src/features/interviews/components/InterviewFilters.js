@@ -24,7 +24,7 @@ function OutcomeChips({ filters, onChange }) {
           label="Outcome"
           options={OUTCOME_OPTIONS}
           value={filters.outcome}
-          onChange={(outcome) => onChange({ outcome })}
+          onChange={(outcome) => onChange({ outcome, isCounted: undefined })}
         />
       )}
     </>
@@ -57,6 +57,12 @@ export function InterviewFilters({ period, filters, onChange }) {
         dateTo={filters.dateTo}
         onChange={onChange}
       />
+      {filters.isCounted && (
+        <ActiveFilterChip
+          label="Not cancelled or rescheduled"
+          onClear={() => onChange({ isCounted: undefined })}
+        />
+      )}
       {period !== "upcoming" && <OutcomeChips filters={filters} onChange={onChange} />}
       <CandidateFilterChip
         value={filters.candidateId}
