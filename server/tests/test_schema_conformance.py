@@ -1,6 +1,6 @@
 """Sends requests that Schemathesis generates from openapi.yaml, in each role.
 
-SCHEMATHESIS_EXAMPLES=50 selects a longer run, which adds boundary values and invalid requests.
+SCHEMATHESIS_EXAMPLES=30 selects a longer run, which adds boundary values and invalid requests.
 """
 
 import os
