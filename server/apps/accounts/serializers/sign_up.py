@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from apps.accounts.serializers.sign_in import PasswordField
+from apps.companies.serializers import DomainField
 from apps.core.fields import validate_time_zone
 from apps.core.models import MAX_TEXT_LENGTH
 from apps.core.serializers import ApiSerializer
@@ -16,6 +17,11 @@ class SignUpSerializer(ApiSerializer):
     full_name = serializers.CharField(max_length=MAX_TEXT_LENGTH)
     email = serializers.EmailField(max_length=254)
     password = PasswordField()
+
+    def validate_email(self, email: str) -> str:
+        # The domain becomes the company's first allowed domain, so it obeys the same rules.
+        DomainField().run_validation(email.rpartition("@")[2])
+        return email
 
 
 class SignUpTokenSerializer(ApiSerializer):

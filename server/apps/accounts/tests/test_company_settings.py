@@ -46,6 +46,14 @@ def test_only_an_active_user_blocks_removal_of_their_domain(
     assert response.status_code == expected_status
 
 
+def test_user_of_a_subdomain_does_not_block_removal_of_the_domain(admin_client, company):
+    kept_domains = ["example.com", "india.alder.example"]
+    patch_company(admin_client, allowedDomains=[*kept_domains, "alder.example"])
+    UserFactory(company=company, email="sam@india.alder.example")
+
+    assert patch_company(admin_client, allowedDomains=kept_domains).status_code == 200
+
+
 @pytest.mark.parametrize(
     ("field_name", "value"),
     [

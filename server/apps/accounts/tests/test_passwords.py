@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from django.utils import timezone
@@ -20,7 +21,7 @@ from tests.rows import update_row
 def reset_password(company, user):
     post_account_request("forgot-password", company)
     fields = {"resetCode": read_mailed_code("Reset code"), "password": NEW_PASSWORD}
-    return lambda: post_account_request("reset-password", company, **fields)
+    return partial(post_account_request, "reset-password", company, **fields)
 
 
 def post_password_change(client, **overrides):
@@ -62,6 +63,16 @@ def test_reset_code_expires_after_thirty_minutes(
     time_machine.move_to(timezone.now() + timedelta(minutes=age_minutes))
 
     assert reset_password().status_code == expected_status
+
+
+def test_email_change_revokes_the_code_that_went_to_the_earlier_email(
+    admin_client, user, reset_password
+):
+    email = "maya.iyer@example.com"
+
+    admin_client.patch(f"/admin/users/{user.id}", {"email": email})
+
+    assert reset_password(email=email).status_code == 400
 
 
 def test_invite_code_is_not_a_reset_code(company, post_invite):
