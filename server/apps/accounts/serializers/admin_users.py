@@ -5,6 +5,7 @@ from rest_framework import serializers
 
 from apps.accounts.codes import INVITE_LIFETIME
 from apps.accounts.models import User
+from apps.accounts.serializers.fields import AccountEmailField
 from apps.companies.models import MAX_WEEKLY_TARGET, Office
 from apps.core.fields import VisibleRowField
 from apps.core.serializers import ApiModelSerializer
@@ -12,6 +13,7 @@ from apps.core.serializers import ApiModelSerializer
 
 class AdminUserSerializer(ApiModelSerializer[User]):
     company_id = serializers.UUIDField(read_only=True)
+    email = AccountEmailField()
     office_id = VisibleRowField(Office, source="office", required=False, allow_null=True)
     office_name = serializers.CharField(source="office.name", read_only=True, allow_null=True)
     weekly_submission_target = serializers.IntegerField(
@@ -40,9 +42,6 @@ class AdminUserSerializer(ApiModelSerializer[User]):
             "created_at",
         ]
         read_only_fields = ["has_custom_target"]
-
-    def validate_email(self, email: str) -> str:
-        return email.lower()
 
     def get_invite_status(self, user: User) -> Literal["accepted", "pending", "expired"]:
         if user.invited_at is None:

@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
-from apps.accounts.serializers.sign_in import LoginSerializer, PasswordField
+from apps.accounts.serializers.fields import PasswordField
+from apps.accounts.serializers.sign_in import LoginSerializer
 from apps.core.models import MAX_TEXT_LENGTH
 from apps.core.serializers import ApiSerializer
 

@@ -1,15 +1,9 @@
 from rest_framework import serializers
 
+from apps.accounts.serializers.fields import AccountEmailField, PasswordField
 from apps.accounts.serializers.users import CurrentUserSerializer
 from apps.core.models import MAX_TEXT_LENGTH
 from apps.core.serializers import ApiSerializer
-
-MAX_PASSWORD_LENGTH = 128
-
-
-class PasswordField(serializers.CharField):
-    def __init__(self) -> None:
-        super().__init__(max_length=MAX_PASSWORD_LENGTH, trim_whitespace=False)
 
 
 class CompanyCodeSerializer(ApiSerializer):
@@ -19,7 +13,7 @@ class CompanyCodeSerializer(ApiSerializer):
 
 class AccountSerializer(ApiSerializer):
     company_code = serializers.CharField(max_length=MAX_TEXT_LENGTH)
-    email = serializers.EmailField(max_length=254)
+    email = AccountEmailField()
 
 
 class LoginSerializer(AccountSerializer):

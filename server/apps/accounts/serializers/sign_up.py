@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from apps.accounts.serializers.sign_in import PasswordField
+from apps.accounts.serializers.fields import AccountEmailField, PasswordField
 from apps.companies.serializers import DomainField
 from apps.core.fields import validate_time_zone
 from apps.core.models import MAX_TEXT_LENGTH
@@ -15,7 +15,7 @@ class SignUpSerializer(ApiSerializer):
     name = serializers.CharField(max_length=MAX_TEXT_LENGTH, help_text="The company's name.")
     time_zone = serializers.CharField(validators=[validate_time_zone])
     full_name = serializers.CharField(max_length=MAX_TEXT_LENGTH)
-    email = serializers.EmailField(max_length=254)
+    email = AccountEmailField()
     password = PasswordField()
 
     def validate_email(self, email: str) -> str:

@@ -63,6 +63,10 @@ def test_invite_outside_the_allowed_domains_is_refused(post_invite):
     assert get_refusal(post_invite(email="maya@example.org")) == (400, "email_domain_not_allowed")
 
 
+def test_email_that_is_invalid_in_lower_case_is_refused(post_invite):
+    assert list(post_invite(email="İpek@example.com").json()["fields"]) == ["email"]
+
+
 def test_duplicate_email_is_refused_ignoring_case(user, post_invite):
     assert get_refusal(post_invite(email=" MAYA@example.com ")) == (409, "email_taken")
 

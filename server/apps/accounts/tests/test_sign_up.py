@@ -62,7 +62,13 @@ def test_no_company_exists_before_confirmation():
 
 
 @pytest.mark.parametrize(
-    ("field_name", "value"), [("password", "password123"), ("timeZone", "Central"), ("name", " "), ("email", "dana@localhost")]
+    ("field_name", "value"),
+    [
+        ("password", "password123"),
+        ("timeZone", "Central"),
+        ("name", " "),
+        ("email", "dana@localhost"),
+    ],
 )
 def test_invalid_detail_is_refused_before_any_mail(mailoutbox, field_name, value):
     response = post_sign_up(**{field_name: value})

@@ -30,6 +30,16 @@ def test_list_has_the_users_of_the_company_by_name(admin_client, recruiter, othe
     assert list_names(admin_client) == ["Dana Whitfield", "Maya Iyer"]
 
 
+@pytest.mark.parametrize("path", ["/admin/users", "/colleagues"])
+def test_pages_are_sorted_ignoring_case(admin_client, company, monkeypatch, path):
+    monkeypatch.setattr("apps.core.pagination.PAGE_SIZE", 1)
+    UserFactory(company=company, full_name="adam lee")
+
+    second_page = admin_client.get(admin_client.get(path).json()["next"]).json()
+
+    assert second_page["results"][0]["fullName"] == "Dana Whitfield"
+
+
 @pytest.mark.parametrize("search", ["okafor SAM", "s.o@"])
 def test_search_matches_name_and_email(admin_client, company, search):
     UserFactory(company=company, full_name="Sam Okafor", email="s.o@example.com")

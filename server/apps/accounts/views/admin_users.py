@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.db.models.functions import Lower
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
@@ -22,10 +23,10 @@ class BaseAdminUserViewSet(
 ):
     # apps.handover routes this view and adds PATCH, which changes the rows of later apps.
 
-    queryset = User.objects.select_related("office")
+    queryset = User.objects.annotate(sort_name=Lower("full_name")).select_related("office")
     filterset_class = UserFilterSet
     permission_classes = [IsAdmin]
-    ordering = ("full_name", "id")
+    ordering = ("sort_name", "id")
 
     def get_serializer_class(self) -> type[BaseSerializer]:
         return InvitedUserSerializer if self.action == "create" else AdminUserSerializer

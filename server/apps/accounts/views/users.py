@@ -1,3 +1,4 @@
+from django.db.models.functions import Lower
 from drf_spectacular.utils import extend_schema
 from rest_framework.mixins import ListModelMixin
 from rest_framework.request import Request
@@ -17,6 +18,6 @@ class CurrentUserView(AuthenticatedView):
 class ColleagueViewSet(ListModelMixin, VisibleRowsViewSet):
     """The names and roles of everyone in the caller's company."""
 
-    queryset = User.objects.all()
+    queryset = User.objects.annotate(sort_name=Lower("full_name"))
     serializer_class = ColleagueSerializer
-    ordering = ("full_name", "id")
+    ordering = ("sort_name", "id")
