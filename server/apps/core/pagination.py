@@ -26,7 +26,7 @@ class KeysetPagination(BasePagination):
 
     def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list[Any]:
         ordering = view.ordering
-        signer = signing.Signer(salt=f"cursor:{','.join(ordering)}")
+        signer = get_cursor_signer(ordering)
         if cursor := request.query_params.get("cursor"):
             try:
                 queryset = filter_rows_after(queryset, ordering, signer.unsign_object(cursor))
@@ -61,6 +61,10 @@ class KeysetPagination(BasePagination):
                 "next": {"type": "string", "format": "uri", "nullable": True},
             },
         }
+
+
+def get_cursor_signer(ordering: tuple[str, ...]) -> signing.Signer:
+    return signing.Signer(salt=f"cursor:{','.join(ordering)}")
 
 
 def filter_rows_after(queryset: QuerySet, ordering: tuple[str, ...], key: list[str]) -> QuerySet:
