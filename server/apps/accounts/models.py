@@ -8,6 +8,7 @@ from django.db import models
 
 from apps.companies.models import MAX_WEEKLY_TARGET, Office
 from apps.core.models import MAX_TEXT_LENGTH, CompanyModel
+from apps.core.triggers import DataVersionTrigger
 
 
 class Role(models.TextChoices):
@@ -53,6 +54,7 @@ class User(CompanyModel, AbstractBaseUser):
     class Meta(CompanyModel.Meta):
         constraints = [
             *CompanyModel.Meta.constraints,
+            DataVersionTrigger(name="user_data_version"),
             models.UniqueConstraint(name="user_email_unique", fields=["company", "email"]),
         ]
 
@@ -102,6 +104,9 @@ class Session(CompanyModel):
     current_token_id = models.UUIDField(default=uuid4)
     previous_token_id = models.UUIDField(null=True)
     expires_at = models.DateTimeField()
+
+    class Meta(CompanyModel.Meta):
+        indexes = [models.Index(name="session_company", fields=["company"])]
 
 
 class CodePurpose(models.TextChoices):

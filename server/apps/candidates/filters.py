@@ -1,41 +1,23 @@
-from django.db.models import F, Func, Q, QuerySet, TextField, Value
-from django.db.models.functions import Concat
+from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 
 from apps.accounts.models import User
 from apps.candidates.models import CandidateQuerySet, CandidateStatus, Visa
+from apps.candidates.search import build_skill_condition, build_text_condition
 from apps.companies.periods import get_company_date
 from apps.core.filters import ApiFilterSet, VisibleRowFilter
 from apps.core.models import MAX_TEXT_LENGTH
 
-# Every tag between two newlines. A tag never contains one.
-NEWLINE = Value("\n")
-SKILL_LINES = Concat(
-    NEWLINE,
-    Func(F("skills"), NEWLINE, function="array_to_string", output_field=TextField()),
-    NEWLINE,
-    output_field=TextField(),
-)
 
-
-class SkillSearchFilter(filters.CharFilter):
-    """Requires each word of the value in the row's skills or in one of `text_field_names`."""
-
-    def __init__(self, text_field_names: list[str]) -> None:
-        super().__init__(max_length=MAX_TEXT_LENGTH)
-        self.text_field_names = text_field_names
+class SearchTextFilter(filters.CharFilter):
+    """Requires each word of the value in the row's search_text."""
 
     def filter(self, queryset: QuerySet, search: str) -> QuerySet:
-        for term in search.split():
-            condition = Q(skill_lines__icontains=term)
-            for field_name in self.text_field_names:
-                condition |= Q(**{f"{field_name}__icontains": term})
-            queryset = queryset.alias(skill_lines=SKILL_LINES).filter(condition)
-        return queryset
+        return queryset.filter(*map(build_text_condition, search.split()))
 
 
 class CandidateFilterSet(ApiFilterSet):
-    search = SkillSearchFilter(["full_name", "job_title", "location"])
+    search = SearchTextFilter(max_length=MAX_TEXT_LENGTH)
     skill = filters.CharFilter(method="filter_by_skill", max_length=MAX_TEXT_LENGTH)
     status = filters.MultipleChoiceFilter(choices=CandidateStatus.choices, distinct=False)
     visa = filters.MultipleChoiceFilter(choices=Visa.choices, distinct=False)
@@ -53,5 +35,4 @@ class CandidateFilterSet(ApiFilterSet):
         return candidates.filter_visa_expiring(today) if is_enabled else candidates
 
     def filter_by_skill(self, candidates: QuerySet, name: str, skill: str) -> QuerySet:
-        candidates = candidates.alias(skill_lines=SKILL_LINES)
-        return candidates.filter(skill_lines__icontains=f"\n{skill}\n")
+        return candidates.filter(build_skill_condition(skill))

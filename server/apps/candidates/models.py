@@ -11,6 +11,7 @@ from django.db import models
 from django.utils import timezone
 
 from apps.accounts.models import User
+from apps.candidates.search import create_search_text_field
 from apps.core.history import IsolatedHistoricalRecords
 from apps.core.lookups import EqualsAny
 from apps.core.models import MAX_LONG_TEXT_LENGTH, MAX_TEXT_LENGTH, SyncedModel
@@ -19,6 +20,7 @@ MAX_SKILL_COUNT = 15
 IDLE_PERIOD = timedelta(days=7)
 VISA_EXPIRY_NOTICE_PERIOD = timedelta(days=90)
 RATE_VALIDATORS = [MinValueValidator(Decimal(0)), MaxValueValidator(Decimal(500))]
+IS_NOT_DELETED = models.Q(deleted_at=None)
 
 
 class Visa(models.TextChoices):
@@ -57,7 +59,7 @@ class RateTerms(models.TextChoices):
 
 class CandidateQuerySet(models.QuerySet["Candidate"]):
     def filter_visible_rows(self, user: User) -> Self:
-        candidates = self.filter(deleted_at=None)
+        candidates = self.filter(IS_NOT_DELETED)
         if user.is_admin:
             return candidates
         if user.is_support:
@@ -126,6 +128,7 @@ class Candidate(SyncedModel):
     resume_name = models.CharField(max_length=255, blank=True)
     resume_size_bytes = models.PositiveIntegerField(null=True, editable=False)
     deleted_at = models.DateTimeField(null=True, editable=False)
+    search_text = create_search_text_field(["full_name", "job_title", "location"], MAX_SKILL_COUNT)
 
     objects = CandidateQuerySet.as_manager()
     history = IsolatedHistoricalRecords(
@@ -135,6 +138,7 @@ class Candidate(SyncedModel):
             "bench_status",
             "status_linked_at",
             "resume_size_bytes",
+            "search_text",
             "created_at",
             "updated_at",
         ],
@@ -143,8 +147,19 @@ class Candidate(SyncedModel):
 
     class Meta(SyncedModel.Meta):
         indexes = [
-            models.Index(name="candidate_list", fields=["company", "created_at", "id"]),
-            models.Index(name="candidate_owner", fields=["company", "owner", "created_at", "id"]),
+            models.Index(
+                name="candidate_list",
+                fields=["company", "created_at", "id"],
+                condition=IS_NOT_DELETED,
+            ),
+            models.Index(
+                name="candidate_owner",
+                fields=["company", "owner", "created_at", "id"],
+                condition=IS_NOT_DELETED,
+            ),
+            models.Index(
+                name="candidate_status", fields=["company", "status"], condition=IS_NOT_DELETED
+            ),
             models.Index(
                 name="candidate_assignment",
                 fields=["company", "assigned_at", "id"],

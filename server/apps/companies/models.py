@@ -81,6 +81,7 @@ class Office(CompanyModel):
     objects = OfficeQuerySet.as_manager()
 
     class Meta(CompanyModel.Meta):
+        indexes = [models.Index(name="office_company", fields=["company"])]
         constraints = [
             *CompanyModel.Meta.constraints,
             models.CheckConstraint(

@@ -7,8 +7,8 @@ from uuid import UUID
 
 from django.db import connection, transaction
 from django.db.backends.base.base import NO_DB_ALIAS, BaseDatabaseWrapper
-from django.db.backends.ddl_references import Statement, Table
-from django.db.models import BaseConstraint
+
+from apps.core.constraints import SqlConstraint
 
 CREATE_POLICY_SQL = """
     ALTER TABLE %(table)s ENABLE ROW LEVEL SECURITY, FORCE ROW LEVEL SECURITY;
@@ -21,29 +21,9 @@ DROP_POLICY_SQL = """
 """
 
 
-class CompanyIsolationPolicy(BaseConstraint):
-    """A row-level security policy, declared as a constraint so that makemigrations writes it."""
-
-    def __eq__(self, other: object) -> bool:
-        return isinstance(other, CompanyIsolationPolicy) and self.name == other.name
-
-    def constraint_sql(self, model: Any, schema_editor: Any) -> Any:
-        # A policy cannot be part of CREATE TABLE.
-        schema_editor.deferred_sql.append(self.create_sql(model, schema_editor))
-
-    def create_sql(self, model: Any, schema_editor: Any) -> Any:
-        return self.build_statement(CREATE_POLICY_SQL, model, schema_editor)
-
-    def remove_sql(self, model: Any, schema_editor: Any) -> Any:
-        return self.build_statement(DROP_POLICY_SQL, model, schema_editor)
-
-    def build_statement(self, template: str, model: Any, schema_editor: Any) -> Statement:
-        quote_name = schema_editor.quote_name
-        table = Table(model._meta.db_table, quote_name)
-        return Statement(template, table=table, name=quote_name(self.name))
-
-    def validate(self, *args: Any, **kwargs: Any) -> None:
-        """Skip model validation: only PostgreSQL evaluates the policy."""
+class CompanyIsolationPolicy(SqlConstraint):
+    create_template = CREATE_POLICY_SQL
+    drop_template = DROP_POLICY_SQL
 
 
 def assume_owner_role(connection: BaseDatabaseWrapper, **kwargs: Any) -> None:

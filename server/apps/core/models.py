@@ -11,10 +11,15 @@ MAX_LONG_TEXT_LENGTH = 4000
 
 
 class CompanyModel(models.Model):
-    """Base of every company table. A subclass's Meta.constraints must include this Meta's."""
+    """Base of every company table.
+
+    A subclass includes this Meta's constraints, and starts its list indexes with `company`.
+    """
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
-    company = models.ForeignKey("companies.Company", on_delete=models.CASCADE, related_name="+")
+    company = models.ForeignKey(
+        "companies.Company", models.CASCADE, related_name="+", db_index=False
+    )
     created_at = models.DateTimeField(default=timezone.now, editable=False)
 
     class Meta:
@@ -35,3 +40,15 @@ class SyncedModel(CompanyModel):
 
 class AppliedWrite(CompanyModel):
     """Records the `writeId` of an applied PATCH as its primary key, to detect replays."""
+
+    class Meta(CompanyModel.Meta):
+        indexes = [models.Index(name="applied_write_expiry", fields=["company", "created_at"])]
+
+
+class DataVersion(CompanyModel):
+    """The ids of a company's rows are its data version. Only DataVersionTrigger writes them."""
+
+    # No constraint: deleting a company's rows fires the trigger.
+    company = models.ForeignKey(
+        "companies.Company", models.CASCADE, related_name="+", db_constraint=False
+    )

@@ -1,7 +1,10 @@
+from datetime import UTC
 from typing import Any, TypeVar
 
 from django.db import models
+from django.utils.functional import cached_property
 from rest_framework import serializers
+from rest_framework.fields import SkipField
 from rest_framework.request import Request
 
 from apps.core.fields import BoundedDateField, BoundedDateTimeField, EmailField, TextField, UrlField
@@ -14,10 +17,42 @@ class ApiSerializer(serializers.Serializer):
     """Exposes snake_case fields under camelCase names. `validated_data` stays snake_case."""
 
     def get_fields(self) -> dict[str, serializers.Field]:
-        return rename_fields(self, super().get_fields())
+        fields = super().get_fields()
+        for field in fields.values():
+            if isinstance(field, serializers.DateTimeField):
+                # Otherwise the field looks up the current time zone for each value.
+                field.timezone = UTC
+        return rename_fields(self, fields)
+
+    @cached_property
+    def output_fields(self) -> list[tuple[str, serializers.Field, str | None]]:
+        """(name, field, source) of each readable field. A custom get_attribute has no source."""
+        return [
+            (name, field, None if overrides_get_attribute(field) else str(field.source))
+            for name, field in self.fields.items()
+            if not field.write_only
+        ]
+
+    def to_representation(self, instance: Any) -> dict[str, Any]:
+        """Equals DRF's method, but reads a stored value without the cost of get_attribute."""
+        stored_values = (
+            instance if isinstance(instance, dict) else getattr(instance, "__dict__", {})
+        )
+        representation = {}
+        for name, field, source in self.output_fields:
+            try:
+                value = (
+                    stored_values[source]
+                    if source in stored_values
+                    else field.get_attribute(instance)
+                )
+            except SkipField:
+                continue
+            representation[name] = None if value is None else field.to_representation(value)
+        return representation
 
 
-class ApiModelSerializer(serializers.ModelSerializer[ModelT]):
+class ApiModelSerializer(ApiSerializer, serializers.ModelSerializer[ModelT]):
     """The ModelSerializer counterpart of ApiSerializer."""
 
     serializer_field_mapping = {
@@ -30,8 +65,9 @@ class ApiModelSerializer(serializers.ModelSerializer[ModelT]):
         models.DateTimeField: BoundedDateTimeField,
     }
 
-    def get_fields(self) -> dict[str, serializers.Field]:
-        return rename_fields(self, super().get_fields())
+
+def overrides_get_attribute(field: serializers.Field) -> bool:
+    return type(field).get_attribute is not serializers.Field.get_attribute
 
 
 def rename_fields(serializer: serializers.Serializer, fields: dict[str, Any]) -> dict[str, Any]:

@@ -65,7 +65,9 @@ class IdempotentCreateMixin(GenericAPIView):
         visible_rows = self.get_queryset()
         if "id" in metadata:
             lock_row_id(metadata["id"])
-            if stored_row := visible_rows.filter(pk=metadata["id"]).first():
+            # Most creates are not replays, and this query is the cheaper one to build and plan.
+            is_id_taken = visible_rows.model.objects.filter(pk=metadata["id"]).exists()
+            if is_id_taken and (stored_row := visible_rows.filter(pk=metadata["id"]).first()):
                 return Response(self.get_serializer(stored_row).data)
 
         serializer = self.get_serializer(data=request.data)

@@ -10,6 +10,7 @@ from apps.accounts.models import User
 from apps.candidates.models import Candidate
 from apps.core.fields import validate_time_zone
 from apps.core.models import MAX_LONG_TEXT_LENGTH, MAX_TEXT_LENGTH, SyncedModel
+from apps.core.triggers import DataVersionTrigger
 from apps.submissions.models import Submission, build_visibility_condition
 
 MIN_DURATION_MINUTES = 5
@@ -128,7 +129,7 @@ class Interview(SyncedModel):
             models.Index(
                 name="interview_list",
                 fields=["company", "starts_at", "id"],
-                include=["user", "support_user", "outcome"],
+                include=["user", "support_user", "outcome", "submission"],
             ),
             models.Index(name="interview_user", fields=["company", "user", "starts_at", "id"]),
             models.Index(
@@ -147,6 +148,7 @@ class Interview(SyncedModel):
         ]
         constraints = [
             *SyncedModel.Meta.constraints,
+            DataVersionTrigger(name="interview_data_version"),
             models.CheckConstraint(
                 name="interview_duration_range",
                 condition=models.Q(

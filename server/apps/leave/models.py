@@ -91,12 +91,14 @@ class LeaveQuerySet(UserRowQuerySet):
             LeaveRequest.objects.filter_overlapping(start_date, end_date)
             .filter(status__in=ACTIVE_STATUSES, user__active=True)
             .exclude(user_id=models.OuterRef("user_id"))
-            .order_by("start_date", "user__full_name")
+            .alias(first_shared_date=Greatest("start_date", start_date))
+            # An order by start_date would scan the list index from the company's oldest request.
+            .order_by("first_shared_date", "user__full_name")
             .values(
                 overlap=JSONObject(
                     user_name="user__full_name",
                     status="status",
-                    start_date=Greatest("start_date", start_date),
+                    start_date="first_shared_date",
                     end_date=Least("end_date", end_date),
                 )
             )

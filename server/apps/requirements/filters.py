@@ -2,13 +2,14 @@ from django.db.models import QuerySet
 from django_filters import rest_framework as filters
 
 from apps.accounts.models import User
-from apps.candidates.filters import SkillSearchFilter
+from apps.candidates.filters import SearchTextFilter
 from apps.core.filters import ApiFilterSet, VisibleRowFilter
+from apps.core.models import MAX_TEXT_LENGTH
 from apps.requirements.models import RequirementQuerySet, RequirementStatus
 
 
 class RequirementFilterSet(ApiFilterSet):
-    search = SkillSearchFilter(["job_title", "client", "vendor_name", "job_location"])
+    search = SearchTextFilter(max_length=MAX_TEXT_LENGTH)
     status = filters.MultipleChoiceFilter(choices=RequirementStatus.choices, distinct=False)
     assignee_id = VisibleRowFilter(User, field_name="assignments__user_id")
     has_no_submissions = filters.BooleanFilter(method="filter_without_submissions")

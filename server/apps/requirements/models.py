@@ -1,11 +1,13 @@
 from typing import Self
 from uuid import UUID
 
+from django.contrib.postgres.expressions import ArraySubquery
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
 from apps.accounts.models import User
 from apps.candidates.models import MAX_SKILL_COUNT, RATE_VALIDATORS, RateTerms
+from apps.candidates.search import create_search_text_field
 from apps.core.models import MAX_LONG_TEXT_LENGTH, MAX_TEXT_LENGTH, CompanyModel
 
 
@@ -30,11 +32,13 @@ class RequirementQuerySet(models.QuerySet["Requirement"]):
         return self.filter(status=RequirementStatus.OPEN, submissions=None)
 
     def load_details(self) -> Self:
-        """Load the assignees and submission_count of each row."""
+        """Load the assignee_ids and submission_count of each row."""
         # A subquery counts only for the rows of the page. A join would group the whole table.
         same_requirement = self.model.objects.filter(pk=models.OuterRef("pk")).values("pk")
         counts = same_requirement.annotate(count=models.Count("submissions")).values("count")
-        return self.annotate(submission_count=counts).prefetch_related("assignments")
+        assignments = RequirementAssignment.objects.filter(requirement=models.OuterRef("pk"))
+        assignee_ids = ArraySubquery(assignments.order_by("user_id").values("user_id"))
+        return self.annotate(submission_count=counts, assignee_ids=assignee_ids)
 
 
 class Requirement(CompanyModel):
@@ -54,6 +58,12 @@ class Requirement(CompanyModel):
         max_length=20, choices=RequirementStatus, default=RequirementStatus.OPEN
     )
     notes = models.TextField(max_length=MAX_LONG_TEXT_LENGTH, blank=True)
+    search_text = create_search_text_field(
+        ["job_title", "client", "vendor_name", "job_location"], MAX_SKILL_COUNT
+    )
+
+    # Set by load_details().
+    assignee_ids: list[UUID]
 
     objects = RequirementQuerySet.as_manager()
 
@@ -74,10 +84,6 @@ class Requirement(CompanyModel):
                 condition=models.Q(skills__len__range=(1, MAX_SKILL_COUNT)),
             ),
         ]
-
-    @property
-    def assignee_ids(self) -> list[UUID]:
-        return sorted(assignment.user_id for assignment in self.assignments.all())
 
 
 class RequirementAssignment(CompanyModel):

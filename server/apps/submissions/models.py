@@ -10,6 +10,7 @@ from apps.accounts.models import RECRUITER_ROLES, User
 from apps.candidates.models import RATE_VALIDATORS, Candidate
 from apps.core.lookups import EqualsAny
 from apps.core.models import MAX_TEXT_LENGTH, CompanyModel, SyncedModel
+from apps.core.triggers import DataVersionTrigger
 from apps.requirements.models import Requirement
 
 QUIET_THRESHOLD = timedelta(days=5)
@@ -118,9 +119,13 @@ class Submission(SyncedModel):
     class Meta(SyncedModel.Meta):
         indexes = [
             models.Index(
-                name="submission_list", fields=["company", "submitted_at", "id"], include=["user"]
+                name="submission_list",
+                fields=["company", "submitted_at", "id"],
+                include=["user", "status"],
             ),
-            models.Index(name="submission_user", fields=["company", "user", "submitted_at", "id"]),
+            models.Index(
+                name="submission_user", fields=["company", "user", "submitted_at", "id", "status"]
+            ),
             models.Index(
                 name="submission_candidate",
                 fields=["company", "candidate", "submitted_at", "id"],
@@ -145,6 +150,7 @@ class Submission(SyncedModel):
         ]
         constraints = [
             *SyncedModel.Meta.constraints,
+            DataVersionTrigger(name="submission_data_version"),
             models.CheckConstraint(
                 name="submission_rate_range", condition=models.Q(rate__range=(0, 500))
             ),
@@ -178,6 +184,7 @@ class Placement(CompanyModel):
         ]
         constraints = [
             *CompanyModel.Meta.constraints,
+            DataVersionTrigger(name="placement_data_version"),
             models.CheckConstraint(
                 name="placement_date_order",
                 condition=models.Q(end_date__gte=models.F("start_date")),

@@ -4,6 +4,7 @@ from apps.accounts.home import get_accounts_home
 from apps.accounts.models import User
 from apps.attendance.home import get_attendance_home
 from apps.companies.periods import get_company_date, get_period_bounds
+from apps.core.versioned_cache import get_or_calculate
 from apps.interviews.home import get_interviews_home
 from apps.notifications.home import get_notifications_home
 from apps.reports.counting import count_activity
@@ -21,7 +22,9 @@ def get_activity_home(user: User) -> dict[str, Any]:
         return {"company_date": today, "team_today": team_today}
 
     week = get_period_bounds(company, "week", today)
-    own_row = next(row for row in rank_users(company, week) if row.user_id == user.id)
+    cache_key = ("ranked users", week, company.point_weights)
+    rows = get_or_calculate(company.id, cache_key, lambda: rank_users(company, week))
+    own_row = next(row for row in rows if row.user_id == user.id)
     return {
         "company_date": today,
         "weekly_submission_count": own_row.submission_count,

@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
@@ -7,7 +8,8 @@ from rest_framework.response import Response
 from apps.accounts.base_views import AuthenticatedView
 from apps.companies.periods import get_period_bounds
 from apps.core.serializers import validate_input
-from apps.reports.date_ranges import describe_period
+from apps.core.versioned_cache import get_or_calculate
+from apps.reports.date_ranges import describe_period, get_start_date
 from apps.reports.serializers.rankings import (
     RankingsQuerySerializer,
     RankingsSerializer,
@@ -23,8 +25,15 @@ class RankingsView(AuthenticatedView):
     @extend_schema(parameters=[RankingsQuerySerializer], responses=RankingsSerializer)
     def get(self, request: Request) -> Response:
         query = validate_input(RankingsQuerySerializer, request.query_params)
-        period, rows = get_rankings(self.user.company, **query)
-        return Response(RankingsSerializer({**describe_period(period), "rows": rows}).data)
+        company, unit, role = self.user.company, query["unit"], query.get("role")
+        period = get_period_bounds(company, unit, query["day"])
+
+        def serialize_rankings() -> dict[str, Any]:
+            rows = get_rankings(company, unit, get_start_date(period), role).rows
+            return RankingsSerializer({**describe_period(period), "rows": rows}).data
+
+        cache_key = ("rankings", period, role, company.point_weights)
+        return Response(get_or_calculate(company.id, cache_key, serialize_rankings))
 
 
 class ScoreRecordsView(PersonReportView):

@@ -1,27 +1,28 @@
 from typing import Any
 
-from django.db.models import BooleanField, IntegerField
-from django.db.models.expressions import RawSQL
+from django.db.models import IntegerField
+from django.db.models.functions import Cast
 
 from apps.accounts.models import User
 from apps.candidates.models import Candidate, CandidateStatus
+from apps.candidates.search import build_skill_condition
 from apps.requirements.models import Requirement
 
 MAX_MATCH_COUNT = 20
-# Cheaper than the count, which then runs only for the candidates that match.
-HAS_SHARED_SKILL_SQL = "lower(skills::text)::text[] && %s::text[]"
-SHARED_SKILL_COUNT_SQL = "SELECT count(*) FROM unnest(skills) AS tag WHERE lower(tag) = ANY(%s)"
+MARKETABLE_STATUSES = set(CandidateStatus) - {CandidateStatus.PLACED, CandidateStatus.INACTIVE}
 
 
 def list_matches(user: User, requirement: Requirement) -> list[dict[str, Any]]:
     """Return the marketable candidates of `user` that share a skill, most shared skills first."""
     skill_keys = [skill.lower() for skill in requirement.skills]
-    shared_skill_count = RawSQL(SHARED_SKILL_COUNT_SQL, [skill_keys], IntegerField())
+    shared_skill_count = sum(
+        Cast(build_skill_condition(skill), IntegerField()) for skill in requirement.skills
+    )
     candidates = (
         Candidate.objects.filter_visible_rows(user)
-        .exclude(status__in=[CandidateStatus.PLACED, CandidateStatus.INACTIVE])
-        .filter(RawSQL(HAS_SHARED_SKILL_SQL, [skill_keys], BooleanField()))
-        .order_by(shared_skill_count.desc(), "full_name", "id")
+        .alias(shared_skill_count=shared_skill_count)
+        .filter(status__in=MARKETABLE_STATUSES, shared_skill_count__gt=0)
+        .order_by("-shared_skill_count", "full_name", "id")
     )
     submitted_ids = set(
         requirement.submissions.exclude(status="withdrawn").values_list("candidate_id", flat=True)

@@ -31,6 +31,11 @@ def derive_bench_since(candidate: Candidate) -> date | None:
 
 def link_candidate_status(candidate: Candidate, status: str, linked_at: datetime) -> None:
     """Set the status of the locked `candidate`."""
+    if status == candidate.status == CandidateStatus.SUBMITTED:
+        # No tracked field changes, and update() writes no history row.
+        Candidate.objects.filter(pk=candidate.pk).update(status_linked_at=linked_at)
+        candidate.status_linked_at = linked_at
+        return
     changes: dict[str, object] = {"status": status, "status_linked_at": linked_at}
     if candidate.status == CandidateStatus.PLACED or status == CandidateStatus.ON_BENCH:
         changes["bench_since"] = derive_bench_since(candidate)
