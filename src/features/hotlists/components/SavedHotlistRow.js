@@ -10,8 +10,7 @@ export function SavedHotlistRow({ hotlist, ...rowProps }) {
   const author = useColleague(hotlist.userId);
   const subtitle = joinParts(
     formatCount(hotlist.candidateIds.length, "consultant"),
-    hotlist.userId !== user.id && author?.fullName,
-    formatDate(getDateString(hotlist.updatedAt)),
+    hotlist.userId === user.id ? formatDate(getDateString(hotlist.updatedAt)) : author?.fullName,
   );
   return (
     <ListRow icon="flame" tone="violet" title={hotlist.name} subtitle={subtitle} {...rowProps} />
