@@ -5,7 +5,8 @@ const { defineConfig } = require("@playwright/test");
 
 const { loadEnvironment } = require("./dev/scripts/environment");
 
-const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell is first because it starts and renders with much less CPU time.
+const CHROMIUM_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 function findChromium() {
   const executablePath = process.env.PATH.split(path.delimiter)
@@ -33,7 +34,11 @@ module.exports = defineConfig({
     permissions: ["clipboard-read", "clipboard-write"],
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    contextOptions: { reducedMotion: "reduce" },
+    launchOptions: {
+      args: ["--disable-gpu"],
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+    },
   },
   webServer: [
     {

@@ -1,6 +1,6 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 
+const AXE_PATH = require.resolve("axe-core/axe.min.js");
 const OUTPUT_DIRECTORY = "build/screenshots";
 const VIEWPORTS = [
   { width: 320, height: 640 },
@@ -9,19 +9,29 @@ const VIEWPORTS = [
 const ANIMATION_DURATION_MS = 500;
 const THEME_RENDER_DURATION_MS = 100;
 
-export async function expectAccessibleScreen(page, name) {
-  const { violations } = await new AxeBuilder({ page })
-    // The page has no frames, and the default mode opens a second page for each analysis.
-    .setLegacyMode()
-    .options({ resultTypes: ["violations"] })
-    .withTags(["wcag2a", "wcag2aa"])
-    // Scrolling by keyboard does not apply to a phone. colors.test.js checks contrast.
-    .disableRules(["scrollable-region-focusable", "color-contrast"])
+/** Runs in the page. */
+async function listViolations() {
+  const { violations } = await window.axe.run(
     // The closed drawer is hidden from assistive technology, but a browser can still focus it.
-    .exclude('[aria-label="Menu"][aria-hidden="true"]')
-    .analyze();
-  const messages = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-  expect.soft(messages, `accessibility of ${name}`).toEqual([]);
+    { exclude: '[aria-label="Menu"][aria-hidden="true"]' },
+    {
+      runOnly: ["wcag2a", "wcag2aa"],
+      // Scrolling by keyboard does not apply to a phone. colors.test.js checks contrast.
+      rules: {
+        "scrollable-region-focusable": { enabled: false },
+        "color-contrast": { enabled: false },
+      },
+      resultTypes: ["violations"],
+      selectors: false,
+      preload: false,
+    },
+  );
+  return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
+export async function expectAccessibleScreen(page, name) {
+  if (!(await page.evaluate(() => "axe" in window))) await page.addScriptTag({ path: AXE_PATH });
+  expect.soft(await page.evaluate(listViolations), `accessibility of ${name}`).toEqual([]);
 }
 
 /** Saves the screen at each width, dark and light, and ends at the tests' defaults. */
