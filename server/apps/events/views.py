@@ -2,7 +2,7 @@ import asyncio
 import json
 from collections.abc import AsyncIterator
 
-from asgiref.sync import sync_to_async
+from asgiref.sync import ThreadSensitiveContext, sync_to_async
 from django.db import connection, transaction
 from django.http import HttpRequest, HttpResponseBase, JsonResponse, StreamingHttpResponse
 from django.views import View
@@ -61,7 +61,9 @@ async def generate_events(stream: Stream) -> AsyncIterator[str]:
 class EventStreamView(View):
     async def get(self, request: HttpRequest) -> HttpResponseBase:
         try:
-            stream = await sync_to_async(authenticate_stream)(request)
+            # A temporary thread: a wait for the pool must not block the thread that streams share.
+            async with ThreadSensitiveContext():
+                stream = await sync_to_async(authenticate_stream)(request)
         except APIException as error:
             return JsonResponse(build_error_body(error), status=error.status_code)
         return StreamingHttpResponse(

@@ -1,3 +1,4 @@
+import asyncio
 import threading
 from contextlib import AsyncExitStack
 
@@ -7,10 +8,12 @@ from django.db import connection
 from apps.accounts.tests.factories import UserFactory
 from apps.core.after_commit import publish_change
 from apps.events.tests.streams import open_stream, run_in_thread
+from apps.events.views import authenticate_stream
 from tests.clients import create_client
 
 pytestmark = pytest.mark.anyio
 
+READY_EVENT = "event: ready\ndata: {}\n\n"
 CANDIDATES_EVENT = 'event: change\ndata: {"topics": ["candidates"]}\n\n'
 
 
@@ -75,6 +78,22 @@ async def test_open_streams_share_one_thread(thirty_clients):
             await stack.enter_async_context(open_stream(client))
 
         assert threading.active_count() - initial_thread_count <= 3
+
+
+async def test_streams_authenticate_concurrently(admin_client, monkeypatch):
+    barrier = threading.Barrier(2, timeout=10)
+
+    def authenticate_after_barrier(request):
+        barrier.wait()
+        return authenticate_stream(request)
+
+    async def read_first_event():
+        async with open_stream(admin_client) as stream:
+            return stream.first_event
+
+    monkeypatch.setattr("apps.events.views.authenticate_stream", authenticate_after_barrier)
+
+    assert await asyncio.gather(read_first_event(), read_first_event()) == [READY_EVENT] * 2
 
 
 async def test_open_stream_holds_no_database_connection(admin_client):
