@@ -84,8 +84,6 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "reconnect_timeout": 5,
 }
 DATABASES["default"]["OPTIONS"].setdefault("connect_timeout", 5)
-# JIT compilation takes longer than any query of this API.
-DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off")
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 # Redis and Celery

@@ -15,8 +15,11 @@ from apps.accounts.schedules import find_schedule
 from apps.accounts.workdays import ONE_DAY, Workday, find_workday, get_schedule_office
 from apps.attendance.models import Attendance
 from apps.companies.periods import add_months
+from apps.core.lookups import EqualsAny
 from apps.leave.dates import is_working_weekday, list_dates
 from apps.leave.models import Holiday, LeaveRequest
+
+POSITION_FIELD_NAMES = ("check_in_lat", "check_in_lng", "check_out_lat", "check_out_lng")
 
 
 class DayStatus(models.TextChoices):
@@ -77,15 +80,16 @@ class DayResolver:
 
     def __init__(self, users: Sequence[User], start_date: date, end_date: date) -> None:
         date_range = (start_date, end_date)
-        user_ids = [user.id for user in users]
+        # One array parameter compiles much faster than an IN list of 500.
+        is_of_users = EqualsAny(models.F("user_id"), models.Value([user.id for user in users]))
         self.now = timezone.now()
         self.current_workdays = find_current_workdays(users, self.now)
 
-        rows = Attendance.objects.filter(user_id__in=user_ids, work_date__range=date_range)
-        rows = rows.defer("company", "office", "created_at")
+        rows = Attendance.objects.filter(is_of_users, work_date__range=date_range)
+        rows = rows.defer("company", "office", "created_at", *POSITION_FIELD_NAMES)
         self.rows = {(row.user_id, row.work_date): row for row in rows}
 
-        leave_requests = LeaveRequest.objects.filter_approved().filter(user_id__in=user_ids)
+        leave_requests = LeaveRequest.objects.filter_approved().filter(is_of_users)
         self.leave_requests = {
             (leave.user_id, day): leave
             for leave in leave_requests.filter_overlapping(start_date, end_date)
@@ -96,7 +100,7 @@ class DayResolver:
             for holiday in Holiday.objects.filter(date__range=date_range)
         }
         self.past_schedules: dict[UUID, list[PastSchedule]] = defaultdict(list)
-        schedules = PastSchedule.objects.filter(user_id__in=user_ids, replaced_on__gte=start_date)
+        schedules = PastSchedule.objects.filter(is_of_users, replaced_on__gte=start_date)
         for schedule in schedules.select_related("office"):
             self.past_schedules[schedule.user_id].append(schedule)
 

@@ -1,11 +1,11 @@
 from django.apps import AppConfig
 from django.db.backends.signals import connection_created
 
-from apps.core.isolation import assume_owner_role
+from apps.core.isolation import configure_connection
 
 
 class CoreConfig(AppConfig):
     name = "apps.core"
 
     def ready(self) -> None:
-        connection_created.connect(assume_owner_role)
+        connection_created.connect(configure_connection)

@@ -26,10 +26,11 @@ class CompanyIsolationPolicy(SqlConstraint):
     drop_template = DROP_POLICY_SQL
 
 
-def assume_owner_role(connection: BaseDatabaseWrapper, **kwargs: Any) -> None:
+def configure_connection(connection: BaseDatabaseWrapper, **kwargs: Any) -> None:
     """Drop superuser privileges, because a superuser bypasses every policy."""
     if connection.alias != NO_DB_ALIAS:
-        connection.connection.execute("SET ROLE pg_database_owner")
+        # JIT compilation takes longer than any query of this API.
+        connection.connection.execute("SET ROLE pg_database_owner; SET jit = off")
 
 
 def set_current_company(company_id: UUID | str) -> None:

@@ -53,18 +53,20 @@ class SubmissionQuerySet(models.QuerySet["Submission"]):
         return self.filter(build_visibility_condition(user))
 
     def select_first_visible_rows(self, user: User, row_count: int) -> Self:
-        """Return filter_visible_rows(user)[:row_count] of this ordered queryset.
+        """Return filter_visible_rows(user)[:row_count] of this newest-first queryset.
 
         For an OR with a LIMIT, PostgreSQL reads the whole company's rows in order until enough
         match. Selecting each side of the OR separately uses one index for each.
         """
         if user.role not in RECRUITER_ROLES:
             return self.filter_visible_rows(user)[:row_count]
-        own_ids = self.filter(user=user).values("id")[:row_count]
+        own_times_by_id = dict(self.filter(user=user).values_list("id", "submitted_at")[:row_count])
         rows_on_own_candidates = self.model.objects.filter(build_visible_candidate_condition(user))
-        colleague_ids = rows_on_own_candidates.exclude(user=user).values("id")
-        visible_ids = ArraySubquery(colleague_ids.union(own_ids, all=True))
-        return self.filter(EqualsAny(models.F("id"), visible_ids))[:row_count]
+        colleague_rows = rows_on_own_candidates.exclude(user=user)
+        if len(own_times_by_id) == row_count:
+            colleague_rows = colleague_rows.filter(submitted_at__gte=min(own_times_by_id.values()))
+        row_ids = [*own_times_by_id, *colleague_rows.values_list("id", flat=True)]
+        return self.filter(EqualsAny(models.F("id"), models.Value(row_ids)))[:row_count]
 
     def load_details(self) -> Self:
         """Load the candidate's name and the placement of each row."""

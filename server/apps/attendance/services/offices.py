@@ -1,3 +1,4 @@
+from datetime import timedelta
 from typing import Any
 
 from django.db.models import Q
@@ -29,6 +30,8 @@ def update_open_workdays(office: Office) -> None:
     now = timezone.now()
     open_rows = Attendance.objects.filter(
         Q(workday_ends_at__gt=now) | Q(work_date=find_workday(office, now).work_date),
+        # Bounds the index scan. In any time zone, an older work day has ended.
+        work_date__gte=now.date() - timedelta(days=3),
         office=office,
         check_out_at=None,
     )

@@ -17,15 +17,17 @@ def get_attention_home(user: User) -> dict[str, int]:
     today = get_company_date(user.company)
     interviews = Interview.objects.filter_editable_rows(user)
     submissions = Submission.objects.filter_editable_rows(user)
+    requirements = Requirement.objects.filter_visible_rows(user)
+    candidates = Candidate.objects.filter_visible_rows(user)
+    placements = Placement.objects.filter_visible_rows(user)
     rows_by_field: dict[str, Any] = {
         "missing_outcome_count": interviews.filter_needing_outcome(),
         "quiet_submission_count": submissions.filter_quiet(),
-        "unsubmitted_requirement_count": Requirement.objects.filter_without_submissions(),
-        "idle_candidate_count": Candidate.objects.filter_idle(),
-        "expiring_visa_count": Candidate.objects.filter_visa_expiring(today),
-        "ending_placement_count": Placement.objects.filter_ending_soon(today),
+        "unsubmitted_requirement_count": requirements.filter_without_submissions(),
+        "idle_candidate_count": candidates.filter_idle(),
+        "expiring_visa_count": candidates.filter_visa_expiring(today),
+        "ending_placement_count": placements.filter_ending_soon(today),
     }
     return {
-        field_name: rows.filter_visible_rows(user)[:MAX_ATTENTION_COUNT].count()
-        for field_name, rows in rows_by_field.items()
+        field_name: rows[:MAX_ATTENTION_COUNT].count() for field_name, rows in rows_by_field.items()
     }

@@ -5,7 +5,7 @@ from apps.accounts.models import RECRUITER_ROLES, User
 from apps.attendance.days import calculate_totals, list_attendance_days
 from apps.companies.models import Company
 from apps.companies.periods import Period, PeriodUnit, get_period_bounds
-from apps.reports.counting import SUBMISSIONS, count_activity
+from apps.reports.counting import INTERVIEWS, PLACEMENTS, SUBMISSIONS
 from apps.reports.date_ranges import describe_period, get_end_date, get_start_date
 from apps.reports.services.funnel import count_funnel
 from apps.reports.services.targets import NO_TARGET, Target, calculate_targets
@@ -25,15 +25,16 @@ def summarize_period(
     company: Company, unit: PeriodUnit, period: Period, target: Target, user: User | None = None
 ) -> dict[str, Any]:
     """Return the fields of PeriodSummarySerializer, for `user` or else the whole company."""
-    counts = count_activity(period, user)
+    funnel = count_funnel(period, user)
     return {
         **describe_period(period),
-        **vars(counts),
-        **describe_pace(counts.submission_count, target),
+        **describe_pace(funnel["submitted_count"], target),
+        "interview_count": INTERVIEWS.filter_rows(period, user).count(),
+        "placement_count": PLACEMENTS.filter_rows(period, user).count(),
         "period_target": round(target.whole_period),
         "trend": count_trend(company, unit, period, user),
         "trend_target": round(target.per_day if unit == "week" else target.per_week, 1),
-        "funnel": count_funnel(period, user),
+        "funnel": funnel,
     }
 
 

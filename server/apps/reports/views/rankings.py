@@ -1,7 +1,8 @@
-from typing import Any
 from uuid import UUID
 
+from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema
+from rest_framework.renderers import JSONRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -23,17 +24,19 @@ from apps.reports.views.base import PersonReportView
 
 class RankingsView(AuthenticatedView):
     @extend_schema(parameters=[RankingsQuerySerializer], responses=RankingsSerializer)
-    def get(self, request: Request) -> Response:
+    def get(self, request: Request) -> HttpResponse:
         query = validate_input(RankingsQuerySerializer, request.query_params)
         company, unit, role = self.user.company, query["unit"], query.get("role")
         period = get_period_bounds(company, unit, query["day"])
 
-        def serialize_rankings() -> dict[str, Any]:
+        def render_rankings() -> bytes:
             rows = get_rankings(company, unit, get_start_date(period), role).rows
-            return RankingsSerializer({**describe_period(period), "rows": rows}).data
+            serializer = RankingsSerializer({**describe_period(period), "rows": rows})
+            return JSONRenderer().render(serializer.data)
 
         cache_key = ("rankings", period, role, company.point_weights)
-        return Response(get_or_calculate(company.id, cache_key, serialize_rankings))
+        content = get_or_calculate(company.id, cache_key, render_rankings)
+        return HttpResponse(content, content_type=JSONRenderer.media_type)
 
 
 class ScoreRecordsView(PersonReportView):
