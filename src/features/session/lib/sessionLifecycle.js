@@ -83,14 +83,9 @@ export function selectCompany(company) {
   };
 }
 
-/** Takes the response of /auth/login. For the signed-in user, it only replaces the tokens. */
+/** Takes the response of /auth/login. */
 export function startSession({ user, ...tokens }) {
   return async (dispatch, getState, { services, storage, tokenStorage }) => {
-    if (getState().session.user?.id === user.id) {
-      dispatch(activateTokens(tokens));
-      await tokenStorage.saveToken(tokens.refreshToken);
-      return;
-    }
     // Erase first, so that an interrupted sign-in never pairs `user` with another user's token.
     await tokenStorage.eraseToken();
     // A session that awaited a biometric unlock is replaced without having ended.

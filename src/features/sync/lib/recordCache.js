@@ -85,9 +85,11 @@ function updateCachedLists(queryClient, resourceName, getNextRows) {
 /** Puts the `records` that the server returned for writes into their details and their lists. */
 export function cacheAcceptedRecords(queryClient, resource, records, user) {
   const { name } = resource;
+  const detailKeys = records.map((record) => getDetailKey(name, record.id));
   // A response that was requested before a write would undo it on screen.
-  queryClient.cancelQueries({ queryKey: [name] });
-  queryClient.cancelQueries({ queryKey: getPrefetchKey(name) });
+  for (const queryKey of [getListKey(name), getPrefetchKey(name), ...detailKeys]) {
+    queryClient.cancelQueries({ queryKey });
+  }
   for (const record of records) queryClient.setQueryData(getDetailKey(name, record.id), record);
   updateCachedLists(queryClient, name, (rows, filters) =>
     mergeRecords(rows, records, { resource, filters, user }),
