@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { shallowEqual, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 
 import { usePagedQuery } from "../../../api/usePagedQuery";
 import { selectQueuedWrites } from "../../../redux/writeQueueSlice";
@@ -13,6 +13,7 @@ import {
   readCachedRecords,
   removeFromCachedLists,
 } from "../lib/recordCache";
+import { useQueuedWrites } from "./useQueuedWrites";
 
 /**
  * Describes a kind of record that is edited offline. src/runtime.js lists each one.
@@ -53,12 +54,14 @@ function buildLocalRows(queryClient, listOptions, isLoading) {
 export function useRecordList(resource, listFilters = {}, queryOptions = {}) {
   const queryClient = useQueryClient();
   const user = useCurrentUser();
-  const writes = useSelector(selectQueuedWrites);
+  const writes = useQueuedWrites((write) => write.resourceName === resource.name);
   const filtersJson = JSON.stringify(listFilters);
   const filters = useMemo(() => JSON.parse(filtersJson), [filtersJson]);
   const isEnabled = queryOptions.enabled ?? true;
   // The server answers 404 to a filter by an id that it does not have yet.
-  const isLocalOnly = hasQueuedCreate(writes, Object.values(filters));
+  const isLocalOnly = useSelector((state) =>
+    hasQueuedCreate(selectQueuedWrites(state), Object.values(filters)),
+  );
   const query = usePagedQuery({
     queryKey: getListKey(resource.name),
     filters,
@@ -90,10 +93,7 @@ export function useRecordList(resource, listFilters = {}, queryOptions = {}) {
  */
 export function useRecord(resource, id) {
   const queryClient = useQueryClient();
-  const writes = useSelector(
-    (state) => selectQueuedWrites(state).filter((write) => id && write.recordId === id),
-    shallowEqual,
-  );
+  const writes = useQueuedWrites((write) => id && write.recordId === id);
   const isLocalOnly = hasQueuedCreate(writes, [id]);
 
   async function fetchRecord() {

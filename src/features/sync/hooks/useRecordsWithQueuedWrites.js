@@ -1,7 +1,5 @@
-import { useSelector } from "react-redux";
-
-import { selectQueuedWrites } from "../../../redux/writeQueueSlice";
 import { buildQueuedRecords } from "../lib/queuedWrites";
+import { useQueuedWrites } from "./useQueuedWrites";
 
 /**
  * For the `records` of an aggregate response such as Home. Returns them together with every record
@@ -9,7 +7,8 @@ import { buildQueuedRecords } from "../lib/queuedWrites";
  * @param {import("./useRecords").Resource} resource
  */
 export function useRecordsWithQueuedWrites(resource, records) {
-  const queuedRecords = buildQueuedRecords(useSelector(selectQueuedWrites), resource.name, records);
+  const writes = useQueuedWrites((write) => write.resourceName === resource.name);
+  const queuedRecords = buildQueuedRecords(writes, resource.name, records);
   const queuedIds = new Set(queuedRecords.map(({ id }) => id));
   return [...records.filter(({ id }) => !queuedIds.has(id)), ...queuedRecords];
 }
