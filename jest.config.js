@@ -22,6 +22,8 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src", "<rootDir>/dev"],
     testMatch: ["**/*.test.js"],
+    // The property tests reach no platform code, so one project runs them.
+    testPathIgnorePatterns: platform === "ios" ? [] : ["\\.property\\.test\\.js$"],
     resolver: "react-native-worklets/jest/resolver",
     setupFilesAfterEnv: ["<rootDir>/dev/testing/setup.js"],
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],

@@ -386,6 +386,17 @@ describe("session", () => {
     expect(server.appliedBodies).toEqual([]);
   });
 
+  it("gives a colleague in the same role no cache of a session that was never ended", async () => {
+    await storeOfflineWork();
+    delete device.storedItems["secure/refreshToken"];
+    await device.launchApp();
+    device.api.users.tech_recruiter.role = "bench_sales";
+
+    await device.signIn("tech_recruiter");
+
+    expect(device.queryClient.getQueryData(["home"])).toBeUndefined();
+  });
+
   it("signs a deactivated user out after one refresh, and erases the queue", async () => {
     await storeOfflineWork();
     revokeSession("user_deactivated");
