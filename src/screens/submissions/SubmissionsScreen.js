@@ -76,7 +76,7 @@ export function SubmissionsScreen({ navigation, route }) {
   return (
     <Screen
       title="Submissions"
-      subtitle={formatRecentCount(home)}
+      subtitle={hasFilters ? undefined : formatRecentCount(home)}
       action={
         <>
           <ExportButton kind="submissions" filters={filters} />

@@ -17,8 +17,8 @@ export function FunnelCard({ funnel, periodLabel }) {
           Submissions: how far they got
         </AppText>
         <AppText variant="secondary">
-          Only those sent during {periodLabel}. The totals above also count interviews and
-          placements from earlier ones.
+          Where those sent during {periodLabel} stand today. The totals above count interviews and
+          placements on their own dates.
         </AppText>
       </Column>
       {STAGES.map(({ label, countField, tone }, index) => (

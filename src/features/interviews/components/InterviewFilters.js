@@ -59,7 +59,7 @@ export function InterviewFilters({ period, filters, onChange }) {
       />
       {filters.isCounted && (
         <ActiveFilterChip
-          label="Not cancelled or rescheduled"
+          label="Held or booked"
           onClear={() => onChange({ isCounted: undefined })}
         />
       )}
