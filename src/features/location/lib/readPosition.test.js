@@ -6,13 +6,16 @@ import { readPosition } from "./readPosition";
 jest.mock("expo-location", () => ({
   Accuracy: { High: 4 },
   hasServicesEnabledAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
 
 beforeEach(() => {
   jest.useFakeTimers();
+  jest.clearAllMocks();
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
 });
 
@@ -41,6 +44,13 @@ describe("readPosition through the native adapter", () => {
     Location.requestForegroundPermissionsAsync.mockResolvedValue(permission);
 
     await expect(readPosition(location)).rejects.toMatchObject({ code });
+  });
+
+  it("does not request a permission that is already precise", async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+
+    expect(await location.requestPermission()).toBe("precise");
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   });
 
   it("reports services that are off before a denied permission", async () => {
