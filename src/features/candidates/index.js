@@ -6,6 +6,7 @@ export { CandidateFilters } from "./components/CandidateFilters";
 export { CandidateFormFields } from "./components/CandidateFormFields";
 export { CandidatePicker } from "./components/CandidatePicker";
 export { CandidateProfileCard } from "./components/CandidateProfileCard";
+export { NoCandidatesState } from "./components/NoCandidatesState";
 export { RateFields } from "./components/RateFields";
 export { ResumeSection } from "./components/ResumeSection";
 export { SkillsField } from "./components/SkillsField";

@@ -1,16 +1,10 @@
 import { useCallback } from "react";
 
-import {
-  AddButton,
-  EmptyState,
-  NoMatchState,
-  PagedList,
-  Screen,
-  useFilters,
-} from "../../components";
+import { AddButton, NoMatchState, PagedList, Screen, useFilters } from "../../components";
 import {
   CandidateCard,
   CandidateFilters,
+  NoCandidatesState,
   useCandidateCount,
   useCandidateList,
 } from "../../features/candidates";
@@ -18,26 +12,6 @@ import { ExportButton } from "../../features/exports";
 import { useCurrentUser } from "../../features/session";
 
 const SCOPE_BY_ROLE = { admin: "in your company", support: "that you support" };
-
-function NoCandidatesState({ onAdd }) {
-  if (!onAdd) {
-    return (
-      <EmptyState
-        icon="people"
-        title="No candidates yet"
-        message="They show up here when a recruiter names you as their support person."
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon="people"
-      title="No candidates yet – add your first"
-      message="Consultants you market show up here, with every submission and interview."
-      action={{ label: "Add candidate", icon: "add", onPress: onAdd }}
-    />
-  );
-}
 
 export function CandidatesScreen({ navigation, route }) {
   const { role } = useCurrentUser();

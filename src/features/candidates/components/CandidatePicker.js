@@ -1,6 +1,7 @@
+import { useNavigation } from "@react-navigation/native";
+
 import {
   Avatar,
-  EmptyState,
   ListRow,
   ModalScreen,
   NoMatchState,
@@ -12,10 +13,17 @@ import {
 import { RecordStatusBadge } from "../../sync";
 import { useCandidateList } from "../hooks/useCandidateQueries";
 import { CANDIDATE_STATUSES, formatCandidateSummary } from "../lib/candidateLabels";
+import { NoCandidatesState } from "./NoCandidatesState";
 
 export function CandidatePicker({ onSelect, onClose }) {
+  const navigation = useNavigation();
   const { filters, hasFilters, updateFilters } = useFilters();
   const query = useCandidateList(filters);
+
+  function openCandidateForm() {
+    onClose();
+    navigation.navigate("CandidateForm");
+  }
 
   function renderRow(candidate) {
     return (
@@ -44,9 +52,7 @@ export function CandidatePicker({ onSelect, onClose }) {
             onSearch={(search) => updateFilters({ search })}
           />
         }
-        emptyState={
-          hasFilters ? <NoMatchState /> : <EmptyState icon="people" title="No candidates yet" />
-        }
+        emptyState={hasFilters ? <NoMatchState /> : <NoCandidatesState onAdd={openCandidateForm} />}
       />
     </ModalScreen>
   );
