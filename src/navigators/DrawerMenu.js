@@ -13,7 +13,8 @@ import { getDestination, WORKSPACES } from "./workspaces";
 
 function MenuItem({ route, isSelected, onPress }) {
   const { tones } = useTheme();
-  const { label, icon } = getDestination(route.name);
+  const { role } = useCurrentUser();
+  const { label, adminLabel = label, icon } = getDestination(route.name);
   const color = isSelected ? "accent" : "text";
   return (
     <Touchable
@@ -22,7 +23,7 @@ function MenuItem({ route, isSelected, onPress }) {
     >
       <Icon name={`${icon}-outline`} size={22} color={color} />
       <AppText variant="strong" color={color} style={styles.label}>
-        {label}
+        {role === "admin" ? adminLabel : label}
       </AppText>
       {route.MenuBadge && <route.MenuBadge />}
     </Touchable>

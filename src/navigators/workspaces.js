@@ -16,7 +16,7 @@ const DESTINATIONS = {
   Offices: { label: "Offices", icon: "business" },
   Assignments: { label: "Assignments", icon: "git-branch" },
   Feedback: { label: "Feedback", icon: "chatbubble-ellipses" },
-  ImportExport: { label: "Import and export", icon: "swap-vertical" },
+  ImportExport: { label: "Import", adminLabel: "Import and export", icon: "swap-vertical" },
   CompanySettings: { label: "Company settings", icon: "settings" },
   Sync: { label: "Sync", icon: "sync" },
   Profile: { label: "Profile", icon: "person-circle" },
