@@ -30,6 +30,13 @@ export async function fillField(label, text) {
   });
 }
 
+/** Sets a DateField to YYYY-MM-DD, or a TimeField to HH:mm. */
+export async function pickValue(label, value) {
+  await pressControl(new RegExp(`^${label}: `));
+  await fillField("Picker value", value);
+  await pressControl("Done");
+}
+
 /** One phone and its fake server. Unmount and render again to simulate a restart. */
 export function createTestApp() {
   const api = createFakeApi();

@@ -19,6 +19,8 @@ test("a recruiter's attendance and leave screens are accessible", async ({ app }
   await app.signIn(DEMO_COMPANY, "bench_sales");
   await app.openScreen("Leave");
   await app.checkScreen("leave/own");
+  await app.openScreen("Corrections");
+  await app.checkScreen("attendance/corrections-own");
   await app.openScreen("Attendance");
   await app.checkScreen("attendance/own");
   await app.pressControl("Previous month");

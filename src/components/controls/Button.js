@@ -5,13 +5,15 @@ import { AppText } from "../display/AppText";
 import { Icon } from "../display/Icon";
 import { Touchable } from "./Touchable";
 
-function getVariantColors(variant, { colors, tones }) {
+function getVariantColors(variant, isDisabled, { colors, tones }) {
   return {
     primary: { backgroundColor: colors.primary, color: "onPrimary" },
     secondary: { backgroundColor: colors.surfaceVariant, color: "text" },
     tonal: { backgroundColor: tones.accent.tint, color: "accent" },
     danger: { backgroundColor: tones.danger.tint, color: "danger" },
-    onGradient: { backgroundColor: colors.onPrimary, color: "primary" },
+    onGradient: isDisabled
+      ? { backgroundColor: colors.onPrimaryMuted, color: "onPrimary" }
+      : { backgroundColor: colors.onPrimary, color: "primary" },
   }[variant];
 }
 
@@ -25,7 +27,7 @@ export function Button({
   style,
   ...touchableProps
 }) {
-  const { backgroundColor, color } = getVariantColors(variant, useTheme());
+  const { backgroundColor, color } = getVariantColors(variant, isDisabled, useTheme());
   const spinnerColor = useForegroundColor(color);
   return (
     <Touchable

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { createTestApp, pressControl } from "../../../dev/testing/testApp";
+import { createTestApp, fillField, pickValue, pressControl } from "../../../dev/testing/testApp";
 
 const CHECK_IN_ROUTE = "POST /attendance/check-in";
 
@@ -80,5 +80,49 @@ describe("Check-in on Home", () => {
 
     expect(await screen.findByText("You don't have an office yet")).toBeOnTheScreen();
     expect(requestPermission).not.toHaveBeenCalled();
+  });
+});
+
+describe("Leave queue", () => {
+  it("approves the request for July 6 with the admin's comment", async () => {
+    const app = createTestApp();
+    const leave = app.api.insertRow("leave", { startDate: "2027-07-06", endDate: "2027-07-06" });
+    app.api.setHandler("POST /leave/{id}/approve", ({ body }) => ({
+      data: Object.assign(leave, body, { status: "approved" }),
+    }));
+    await app.signIn("admin");
+    await app.openScreen("Leave");
+    await screen.findByText(/^Jul 6.* 1 day$/);
+
+    await fillField(`Comment for ${leave.userName}`, "Enjoy");
+    await pressControl("Approve");
+
+    expect(await screen.findByText("Leave approved")).toBeOnTheScreen();
+    expect(leave.reviewerComment).toBe("Enjoy");
+  });
+});
+
+describe("Correction form", () => {
+  it("sends wall times for the current work date when that is not the calendar date", async () => {
+    const app = createTestApp();
+    const getToday = app.api.setHandler("GET /attendance/today", (request, api) => {
+      const { data } = getToday(request, api);
+      data.day.date = "2026-12-01";
+      return { data };
+    });
+    await app.signIn();
+    await app.openScreen("Attendance");
+    await screen.findByRole("button", { name: "Check out" });
+    await app.openScreen("CorrectionForm");
+
+    await pickValue("Started at", "19:00");
+    await pickValue("Finished at", "04:00");
+    await fillField("Reason", "Phone battery was empty");
+    await pressControl("Send request");
+
+    await screen.findByText("Correction requested");
+    expect(app.api.listRequests("POST /corrections")).toMatchObject([
+      { body: { workDate: "2026-12-01", checkInTime: "19:00", checkOutTime: "04:00" } },
+    ]);
   });
 });

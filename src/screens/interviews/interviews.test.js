@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import { createTestApp, fillField, pressControl } from "../../../dev/testing/testApp";
+import { createTestApp, fillField, pickValue, pressControl } from "../../../dev/testing/testApp";
 
 async function openInterviewScreen(routeName, fields) {
   const app = createTestApp();
@@ -9,12 +9,6 @@ async function openInterviewScreen(routeName, fields) {
   await app.signIn();
   await app.openScreen(routeName, { interviewId: interview.id });
   return app;
-}
-
-async function pickValue(label, value) {
-  await pressControl(new RegExp(`^${label}: `));
-  await fillField("Picker value", value);
-  await pressControl("Done");
 }
 
 async function waitForRequestBody(app, route) {

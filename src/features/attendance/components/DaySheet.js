@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Button, DetailRow, ListRow, Notice, RowGroup, Sheet } from "../../../components";
 import { formatDateAs } from "../../../helpers/time";
+import { useCurrentUser } from "../../session";
 import {
   describeDay,
   formatDayLeave,
@@ -27,11 +28,13 @@ function listDetails(attendance) {
 /** The detail of one `day` of `calendar`. With `isOwn` it offers a correction or leave. */
 export function DaySheet({ day, calendar, isOwn, onClose }) {
   const navigation = useNavigation();
+  const { office } = useCurrentUser();
   const { date, status, attendance, leave, holidayName } = day;
   const { label, icon, tone } = describeDay(day, calendar.currentDate);
   const hasPendingCorrection = calendar.pendingCorrectionDates.includes(date);
   const isWorkingDay = status !== "holiday" && status !== "day_off";
-  const canCorrect = isOwn && date <= calendar.currentDate && !hasPendingCorrection;
+  const canCorrect =
+    isOwn && office !== null && date <= calendar.currentDate && !hasPendingCorrection;
   const canRequestLeave = isOwn && isWorkingDay && !attendance && !leave;
   const kind = status === "incomplete" ? "missed_check_out" : "missed_check_in";
 

@@ -63,7 +63,9 @@ export function TeamAttendanceHomeSection({ home }) {
             title={fullName}
             subtitle={joinParts(ROLES[role].shortLabel, officeName ?? "No office")}
             trailing={hasPassed(dueAt, now) ? undefined : <Badge label="Not due yet" />}
-            onPress={() => navigation.navigate("Attendance", { userId: id })}
+            onPress={() =>
+              navigation.navigate(officeName ? "Attendance" : "UserForm", { userId: id })
+            }
           />
         ))}
         {hiddenCount > 0 && (

@@ -10,7 +10,7 @@ export function LeaveSummaryCard() {
   return (
     <GradientCard style={styles.card}>
       <AppText variant="label" color="onPrimary">
-        {summary ? `Days taken or booked in ${summary.year}` : "Days taken or booked"}
+        {summary ? `Approved days in ${summary.year}` : "Approved days"}
       </AppText>
       <Row canWrap>
         {Object.entries(LEAVE_TYPES).map(([type, { label }]) => (
