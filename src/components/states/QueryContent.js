@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { useIsOnline } from "../../api/useIsOnline";
 import { Notice } from "../display/Notice";
 import { ScrollContent } from "../layout/ScrollContent";
 import { EmptyState } from "./EmptyState";
@@ -12,6 +13,7 @@ export function isRecordGone(query) {
 /** Renders `children(query.data)`, or the loading, offline, error or gone state. */
 export function QueryContent({ query, skeleton = <CardListSkeleton />, children }) {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   if (isRecordGone(query)) {
     return (
       <EmptyState
@@ -24,7 +26,7 @@ export function QueryContent({ query, skeleton = <CardListSkeleton />, children 
     );
   }
   if (query.data !== undefined) return children(query.data);
-  if (query.isPaused) {
+  if (query.isPaused || (query.isError && !isOnline)) {
     return (
       <EmptyState
         icon="cloud-offline"
