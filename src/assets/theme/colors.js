@@ -5,7 +5,6 @@ const brandColors = {
   onPrimaryMuted: "#FFFFFF59",
   gradientHighlight: "#FFFFFF14",
   gradientShade: "#00000026",
-  banner: "#252B37",
   onBanner: "#FFFFFF",
   cardShadow: "#1018280D",
   primaryShadow: "#CF3E0B59",
@@ -21,6 +20,8 @@ export const lightTheme = {
     border: "#E3E7EE",
     text: "#151A23",
     muted: "#5B6474",
+    banner: "#252B37",
+    switchTrack: "#8A93A3",
   },
   tones: {
     primary: { text: "#BB3708", tint: "#FFEFE8" },
@@ -43,6 +44,8 @@ export const darkTheme = {
     border: "#2C3341",
     text: "#F2F4F8",
     muted: "#A0A9B9",
+    banner: "#3A4354",
+    switchTrack: "#667085",
   },
   tones: {
     primary: { text: "#FF9468", tint: "#3A2016" },

@@ -9,7 +9,7 @@ export function Chip({ label, isSelected = false, trailingIcon, ...touchableProp
   const { colors, tones } = useTheme();
   const color = isSelected ? "accent" : "text";
   const fill = isSelected
-    ? { backgroundColor: tones.accent.tint, borderColor: tones.accent.tint }
+    ? { backgroundColor: tones.accent.tint, borderColor: tones.accent.text }
     : { backgroundColor: colors.surface, borderColor: colors.border };
   return (
     <Touchable style={styles.touchTarget} {...touchableProps}>

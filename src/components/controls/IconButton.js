@@ -1,6 +1,6 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { MIN_TOUCH_SIZE } from "../../assets/theme";
+import { MIN_TOUCH_SIZE, radius, useTheme } from "../../assets/theme";
 import { Icon } from "../display/Icon";
 import { Touchable } from "./Touchable";
 
@@ -14,7 +14,14 @@ export function IconButton({ icon, label, color, size = 24, style, children, ...
 }
 
 export function AddButton({ label, onPress }) {
-  return <IconButton icon="add-circle" size={30} color="primary" label={label} onPress={onPress} />;
+  const { colors } = useTheme();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+      <View style={[styles.addCircle, { backgroundColor: colors.primary }]}>
+        <Icon name="add" size={20} color="onPrimary" />
+      </View>
+    </Touchable>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -23,5 +30,12 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     alignItems: "center",
     justifyContent: "center",
+  },
+  addCircle: {
+    width: 28,
+    height: 28,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.full,
   },
 });

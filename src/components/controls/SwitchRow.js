@@ -15,7 +15,7 @@ export function SwitchRow({ label, hint, icon, value, onChange }) {
           aria-label={label}
           value={value}
           onValueChange={onChange}
-          trackColor={{ false: colors.muted, true: colors.primary }}
+          trackColor={{ false: colors.switchTrack, true: colors.primary }}
           thumbColor={colors.onPrimary}
         />
       }

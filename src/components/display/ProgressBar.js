@@ -9,11 +9,12 @@ export function ProgressBar({ ratio, color = "accent", trackColor = "surfaceVari
   const width = `${Math.min(Math.max(ratio, 0), 1) * 100}%`;
   return (
     <View aria-hidden style={[styles.bar, { backgroundColor: colors[trackColor] }]}>
-      <View style={[styles.bar, { width, backgroundColor }]} />
+      <View style={[styles.bar, ratio > 0 && styles.nonEmptyFill, { width, backgroundColor }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { height: 8, borderRadius: radius.full },
+  nonEmptyFill: { minWidth: 8 },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 
+import { spacing } from "../../assets/theme";
 import { Button } from "../controls/Button";
 import { AppText } from "../display/AppText";
 import { IconTile } from "../display/IconTile";
@@ -34,5 +35,5 @@ export function MessageSheet({
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: "center" },
+  summary: { alignItems: "center", paddingBottom: spacing.sm },
 });

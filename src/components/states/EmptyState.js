@@ -1,23 +1,28 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing } from "../../assets/theme";
 import { Button } from "../controls/Button";
 import { AppText } from "../display/AppText";
 import { IconTile } from "../display/IconTile";
 
+const SHORT_WINDOW_HEIGHT = 700;
+
 /** `action` holds the props of a Button. */
 export function EmptyState({ icon, tone = "primary", title, message, action, isCompact = false }) {
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
-    <View style={[styles.container, isCompact && styles.compact]}>
+    <View style={[styles.container, (isCompact || isShortWindow) && styles.compact]}>
       <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 84} />
-      <AppText variant={isCompact ? "strong" : "title"} align="center">
-        {title}
-      </AppText>
-      {message && (
-        <AppText color="muted" align="center">
-          {message}
+      <View style={styles.text}>
+        <AppText variant={isCompact ? "strong" : "title"} align="center">
+          {title}
         </AppText>
-      )}
+        {message && (
+          <AppText color="muted" align="center">
+            {message}
+          </AppText>
+        )}
+      </View>
       {action && <Button isCompact={isCompact} {...action} />}
     </View>
   );
@@ -38,9 +43,10 @@ export function NoMatchState({ onClear }) {
 const styles = StyleSheet.create({
   container: {
     alignItems: "center",
-    gap: spacing.md,
+    gap: spacing.lg,
     paddingHorizontal: spacing.sm,
     paddingVertical: 88,
   },
+  text: { alignSelf: "stretch", gap: spacing.sm },
   compact: { paddingVertical: spacing.xl },
 });
