@@ -54,7 +54,7 @@ function CandidateLinks({ candidate }) {
       )}
       {isAdmin && candidate.ownerId !== user.id && (
         <ListRow
-          icon="chatbubble"
+          icon="chatbubble-ellipses"
           title="Send feedback"
           onPress={() => navigation.navigate("FeedbackForm", feedbackParams)}
         />

@@ -1,16 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { MIN_TOUCH_SIZE, spacing } from "../../../assets/theme";
 import { Badge, Button, Card, ListRow } from "../../../components";
 import { joinParts } from "../../../helpers/format";
+import { useIsNarrowLayout } from "../../../helpers/useIsNarrowLayout";
 import { useCurrentUser } from "../../session";
 import { useWorkday } from "../hooks/useWorkday";
 import { DAY_STATUSES, formatDuration, formatOfficeTime } from "../lib/attendanceLabels";
 import { formatCheckInHint, getWorkedMinutes } from "../lib/currentWorkday";
 import { RefusalSheet } from "./RefusalSheet";
-
-const MIN_WIDTH_WITH_ICON = 360;
 
 function describeWorkday({ today, attendance, now }, office) {
   if (!attendance) {
@@ -53,7 +52,7 @@ function WorkdayAction({ workday }) {
 export function AttendanceHomeCard({ home }) {
   const navigation = useNavigation();
   const { office } = useCurrentUser();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const workday = useWorkday(home.attendanceToday);
   if (!home.attendanceToday) return null;
 
@@ -62,7 +61,7 @@ export function AttendanceHomeCard({ home }) {
     <Card style={styles.card}>
       <ListRow
         {...rowProps}
-        icon={width / fontScale >= MIN_WIDTH_WITH_ICON ? icon : undefined}
+        icon={isNarrow ? undefined : icon}
         subtitle={workday.isLocating ? "Finding your location…" : subtitle}
         trailing={false}
         onPress={() => navigation.navigate("Attendance")}

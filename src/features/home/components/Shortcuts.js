@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { spacing } from "../../../assets/theme";
 import { AppText, Card, IconTile, Touchable } from "../../../components";
+import { useIsNarrowLayout } from "../../../helpers/useIsNarrowLayout";
 
 const SHORTCUTS = {
   Submissions: { label: "Submissions", icon: "paper-plane", tone: "primary" },
@@ -24,6 +25,7 @@ const ROUTE_NAMES_BY_ROLE = {
 
 export function Shortcuts({ role }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Card style={styles.card}>
       {ROUTE_NAMES_BY_ROLE[role].map((routeName) => {
@@ -32,7 +34,7 @@ export function Shortcuts({ role }) {
           <Touchable
             key={routeName}
             onPress={() => navigation.navigate(routeName)}
-            style={styles.shortcut}
+            style={[styles.shortcut, !isNarrow && styles.equalWidth]}
           >
             <IconTile icon={icon} tone={tone} size={46} />
             <AppText variant="caption">{label}</AppText>
@@ -45,5 +47,6 @@ export function Shortcuts({ role }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", flexWrap: "wrap", columnGap: 0, paddingHorizontal: spacing.xs },
-  shortcut: { flexGrow: 1, minWidth: "23%", alignItems: "center", gap: 6 },
+  shortcut: { flexGrow: 1, alignItems: "center", gap: 6 },
+  equalWidth: { minWidth: "23%" },
 });

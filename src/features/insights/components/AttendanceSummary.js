@@ -17,7 +17,7 @@ export function AttendanceSummary({ userId, totals }) {
           value={formatCount(Math.round(totals.workedMinutes / 60), "hour")}
         />
         <DetailRow label="Absent" value={formatCount(totals.absentDayCount, "day")} />
-        <DetailRow label="No check-out" value={formatCount(totals.incompleteCount, "day")} />
+        <DetailRow label="Incomplete" value={formatCount(totals.incompleteCount, "day")} />
       </RowGroup>
     </>
   );

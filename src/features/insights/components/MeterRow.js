@@ -16,7 +16,8 @@ export function MeterRow({ label, note, value, detail, ratio, tone, onPress }) {
           {label}
         </AppText>
         <AppText variant="secondary" align="right" style={styles.figures}>
-          {note} <AppText variant="label">{value}</AppText>
+          {note ? `${note} · ` : null}
+          <AppText variant="label">{value}</AppText>
         </AppText>
         {onPress && <Icon name="chevron-forward" size={14} color="muted" />}
       </Row>

@@ -17,21 +17,19 @@ import { INTERVIEW_OUTCOMES } from "../lib/interviewLabels";
 import { getInterviewPhase } from "../lib/interviewTimes";
 import { FollowUpButton } from "./FollowUpButton";
 
-const HINT_BY_OUTCOME = {
-  cleared: "The candidate moves forward",
-  rejected: "The client passed on the candidate",
-  no_show: "The candidate didn't attend",
-  rescheduled: "It didn't take place and needs a new time",
-  cancelled: "It didn't take place and earns no points",
-  scheduled: "Reopen this interview",
-};
+const OUTCOME_OPTIONS = [
+  { value: "cleared", icon: "checkmark-circle", hint: "The candidate moves forward" },
+  { value: "rejected", icon: "close-circle", hint: "The client passed on the candidate" },
+  { value: "no_show", icon: "person-remove", hint: "The candidate didn't attend" },
+  { value: "rescheduled", icon: "hourglass", hint: "It didn't take place and needs a new time" },
+  { value: "cancelled", icon: "ban", hint: "It didn't take place and earns no points" },
+  { value: "scheduled", icon: "calendar", hint: "Reopen this interview" },
+].map((option) => ({ ...option, ...INTERVIEW_OUTCOMES[option.value] }));
 
 function OutcomeButton({ interview, ...buttonProps }) {
   const saveOutcome = useSaveOutcome(interview);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const options = Object.entries(HINT_BY_OUTCOME)
-    .filter(([value]) => value !== interview.outcome)
-    .map(([value, hint]) => ({ value, hint, label: INTERVIEW_OUTCOMES[value].label }));
+  const options = OUTCOME_OPTIONS.filter(({ value }) => value !== interview.outcome);
   return (
     <>
       <Button onPress={() => setIsPickerVisible(true)} {...buttonProps} />

@@ -4,14 +4,17 @@ import { StyleSheet } from "react-native";
 import { MIN_TOUCH_SIZE } from "../../../assets/theme";
 import { AppText, Row, Touchable } from "../../../components";
 import { formatCount, formatNumber } from "../../../helpers/format";
+import { useIsNarrowLayout } from "../../../helpers/useIsNarrowLayout";
 import { ACTIVITY_KINDS } from "../lib/activityKinds";
 
 const MAX_DISPLAY_COUNT = 999;
+const MAX_NARROW_DISPLAY_COUNT = 99;
 
 /** The figures of `counts` for a GradientCard. Each opens its list with `filters`. */
 export function ActivityTotals({ counts, filters, activities = ACTIVITY_KINDS }) {
   const navigation = useNavigation();
-  const hasLongFigure = activities.some(({ countField }) => counts[countField] > MAX_DISPLAY_COUNT);
+  const maxDisplayCount = useIsNarrowLayout() ? MAX_NARROW_DISPLAY_COUNT : MAX_DISPLAY_COUNT;
+  const hasLongFigure = activities.some(({ countField }) => counts[countField] > maxDisplayCount);
   return (
     <Row gap="sm" canWrap>
       {activities.map(({ kind, label, singularLabel, countField, routeName, routeFilters }) => (

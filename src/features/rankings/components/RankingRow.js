@@ -1,9 +1,10 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { radius, spacing, useTheme } from "../../../assets/theme";
 import { AppText, Column, Icon, Row, Touchable } from "../../../components";
 import { formatNumber } from "../../../helpers/format";
+import { useIsNarrowLayout } from "../../../helpers/useIsNarrowLayout";
 import { useRankTransition } from "../hooks/useRankTransition";
 import { describeRow, formatActivity, formatGap, hasActivity } from "../lib/rankingLabels";
 
@@ -23,6 +24,7 @@ function RankChange({ rankChange }) {
 /** Consecutive rows join into one card, whose corners `isFirst` and `isLast` round. */
 export function RankingRow({ row, isOwn, isFirst, isLast, onPress }) {
   const { colors, tones } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   const surface = {
     backgroundColor: isOwn ? tones.accent.tint : colors.surface,
     borderColor: colors.border,
@@ -36,10 +38,9 @@ export function RankingRow({ row, isOwn, isFirst, isLast, onPress }) {
         onPress={onPress}
         style={[styles.row, surface, isFirst && styles.firstRow, isLast && styles.lastRow]}
       >
-        <Column gap="none" style={styles.rank}>
-          <AppText variant="strong">{row.rank}</AppText>
-          {Boolean(row.rankChange) && <RankChange rankChange={row.rankChange} />}
-        </Column>
+        <AppText variant="strong" align="center" style={styles.rank}>
+          {row.rank}
+        </AppText>
         <Column gap="none" isFlexible>
           <AppText variant="strong" numberOfLines={2}>
             {isOwn ? `${row.fullName} (you)` : row.fullName}
@@ -51,7 +52,10 @@ export function RankingRow({ row, isOwn, isFirst, isLast, onPress }) {
             </AppText>
           )}
         </Column>
-        <AppText variant="title">{formatNumber(row.points)}</AppText>
+        <View style={isNarrow ? styles.stackedScore : styles.score}>
+          {Boolean(row.rankChange) && <RankChange rankChange={row.rankChange} />}
+          <AppText variant="title">{formatNumber(row.points)}</AppText>
+        </View>
       </Touchable>
     </Animated.View>
   );
@@ -74,5 +78,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.card,
   },
   lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  rank: { minWidth: 32, alignItems: "center" },
+  rank: { minWidth: 32 },
+  score: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  stackedScore: { flexDirection: "column-reverse", alignItems: "flex-end" },
 });

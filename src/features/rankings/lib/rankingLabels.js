@@ -22,7 +22,7 @@ export function formatShortName(fullName) {
 export function formatGap({ rank, pointsBehind }) {
   if (rank === 1) return "In the lead";
   const nextRank = formatOrdinal(rank - 1);
-  if (pointsBehind === 0) return `Level with ${nextRank}`;
+  if (pointsBehind === 0) return `Tied with ${nextRank}`;
   return `${formatCount(pointsBehind, "pt")} behind ${nextRank}`;
 }
 

@@ -24,7 +24,7 @@ describe("formatStanding", () => {
 
   it.each([
     [{ rank: 1, pointsBehind: null }, "Rank 1 · In the lead"],
-    [{ rank: 2, pointsBehind: 0 }, "Rank 2 · Level with 1st"],
+    [{ rank: 2, pointsBehind: 0 }, "Rank 2 · Tied with 1st"],
     [{ rank: 4, pointsBehind: 2 }, "Rank 4 · 2 pts behind 3rd"],
     [{ rank: 1, pointsBehind: null, submissionCount: 0 }, "Not ranked yet"],
   ])("describes %o", (fields, expectedText) => {

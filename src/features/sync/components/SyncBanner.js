@@ -12,7 +12,7 @@ function describeStatus({ isOnline, retryReason, refusedWrites, waitingWrites })
     const detail =
       waitingWrites.length > 0
         ? `${waitingChanges} will sync when you're back`
-        : "Showing what's saved on this phone";
+        : "Showing what's saved";
     return { icon: "cloud-offline-outline", text: `Offline · ${detail}` };
   }
   if (refusedWrites.length > 0) {

@@ -1,3 +1,4 @@
+import { formatRate } from "../../../helpers/format";
 import { isTargetGone } from "./queuedWrites";
 
 const RECORD_KINDS = {
@@ -58,8 +59,9 @@ export function describeOperation(write) {
 
 /** Returns one line for each typed value, so that the user can copy it from a refused write. */
 export function describeTypedValues({ fields }) {
+  const formatValue = (name) => (name === "rate" ? formatRate(Number(fields.rate)) : fields[name]);
   return TYPED_FIELD_NAMES.filter((name) => (fields[name] ?? "") !== "")
-    .map((name) => `${formatFieldName(name)}: ${fields[name]}`)
+    .map((name) => `${formatFieldName(name)}: ${formatValue(name)}`)
     .join("\n");
 }
 
