@@ -10,10 +10,10 @@ const SHORTCUTS = {
   Hotlists: { label: "Hotlist", icon: "flame", tone: "violet" },
   Interviews: { label: "Interviews", icon: "calendar", tone: "violet" },
   Assignments: { label: "Assigned", icon: "git-branch", tone: "success" },
-  Candidates: { label: "Candidates", icon: "people", tone: "primary" },
+  Candidates: { label: "Candidates", icon: "people", tone: "success" },
   Attendance: { label: "Attendance", icon: "time", tone: "success" },
   PersonInsights: { label: "My stats", icon: "stats-chart", tone: "violet" },
-  Feedback: { label: "Feedback", icon: "chatbubble-ellipses", tone: "success" },
+  Feedback: { label: "Feedback", icon: "chatbubble-ellipses", tone: "primary" },
   Leave: { label: "Leave", icon: "sunny", tone: "accent" },
 };
 
