@@ -1,18 +1,31 @@
-"""A cache in process memory whose keys include the company's data version."""
+"""A cache in process memory whose entries record the company's data version."""
 
 from collections.abc import Callable
 from hashlib import sha256
 from threading import Lock
-from typing import TypeVar, cast
+from time import perf_counter
+from typing import Any, NamedTuple, TypeVar
 from uuid import UUID
 
 from django.core.cache import cache
 
 from apps.core.models import DataVersion
+from apps.core.request_time import request_received_at
 
 ValueT = TypeVar("ValueT")
 
 locks_by_company_id: dict[UUID, Lock] = {}
+
+
+class CacheEntry(NamedTuple):
+    version: list[UUID]
+    started_at: float
+    value: Any
+
+    def is_current(self, version: list[UUID]) -> bool:
+        # A calculation that started after the request arrived includes every earlier write.
+        # Without this, writes that outpace the calculation make each queued request repeat it.
+        return self.version == version or self.started_at > request_received_at.get(perf_counter())
 
 
 def get_or_calculate(company_id: UUID, key: tuple, calculate: Callable[[], ValueT]) -> ValueT:
@@ -22,7 +35,12 @@ def get_or_calculate(company_id: UUID, key: tuple, calculate: Callable[[], Value
     every other input, including rows that were loaded before this call.
     """
     version = list(DataVersion.objects.order_by("id").values_list("id", flat=True))
-    cache_key = sha256(repr((company_id, version, key)).encode()).hexdigest()
+    cache_key = sha256(repr((company_id, key)).encode()).hexdigest()
     # One event makes every client refetch. The lock lets the first request calculate for all.
     with locks_by_company_id.setdefault(company_id, Lock()):
-        return cast(ValueT, cache.get_or_set(cache_key, calculate))
+        entry = cache.get(cache_key)
+        if entry is None or not entry.is_current(version):
+            started_at = perf_counter()
+            entry = CacheEntry(version, started_at, calculate())
+            cache.set(cache_key, entry)
+        return entry.value

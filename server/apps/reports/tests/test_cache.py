@@ -1,10 +1,13 @@
+from contextvars import copy_context
 from threading import Barrier
+from time import perf_counter
 
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
 from apps.core.isolation import open_company_transaction
 from apps.core.models import DataVersion
+from apps.core.request_time import request_received_at
 from apps.interviews.tests.factories import InterviewFactory
 from apps.submissions.tests.factories import PlacementFactory, SubmissionFactory
 from tests.clients import create_client
@@ -31,6 +34,24 @@ def test_inserted_submission_invalidates_rankings(recruiter, recruiter_client):
     SubmissionFactory(user=recruiter)
 
     assert get_first_row(recruiter_client)["submissionCount"] == 1
+
+
+def test_queued_request_reuses_a_result_calculated_after_its_arrival(recruiter, recruiter_client):
+    queued_request = copy_context()
+    queued_request.run(request_received_at.set, perf_counter())
+    get_first_row(recruiter_client)
+    SubmissionFactory(user=recruiter)
+
+    assert queued_request.run(get_first_row, recruiter_client)["submissionCount"] == 0
+
+
+def test_queued_request_includes_a_write_from_before_its_arrival(recruiter, recruiter_client):
+    get_first_row(recruiter_client)
+    SubmissionFactory(user=recruiter)
+    queued_request = copy_context()
+    queued_request.run(request_received_at.set, perf_counter())
+
+    assert queued_request.run(get_first_row, recruiter_client)["submissionCount"] == 1
 
 
 def test_inserted_submission_invalidates_home(recruiter, recruiter_client):
