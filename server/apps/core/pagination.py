@@ -24,27 +24,34 @@ class KeysetPagination(BasePagination):
     keys on one column and repeats pages once 1,000 rows share a value, as imported rows do.
     """
 
+    @property
+    def fetch_size(self) -> int:
+        """A page, and one more row that shows whether another page follows."""
+        return PAGE_SIZE + 1
+
     def paginate_queryset(self, queryset: Any, request: Request, view: Any = None) -> list[Any]:
-        ordering = view.ordering
-        signer = get_cursor_signer(ordering)
+        rows = self.apply_cursor(queryset, request, view.ordering)
+        return self.build_page(list(rows[: self.fetch_size]), request, view.ordering)
+
+    def apply_cursor(self, queryset: Any, request: Request, ordering: tuple[str, ...]) -> Any:
+        """Order `queryset`, and skip the rows up to the cursor of `request`."""
         if cursor := request.query_params.get("cursor"):
             try:
-                queryset = filter_rows_after(queryset, ordering, signer.unsign_object(cursor))
+                last_key = create_cursor_signer(ordering).unsign_object(cursor)
             except signing.BadSignature as error:
                 raise ValidationError({"cursor": "Refresh the list and try again."}) from error
+            queryset = filter_rows_after(queryset, ordering, last_key)
+        return queryset.order_by(*ordering)
 
-        rows = self.fetch_rows(queryset.order_by(*ordering), PAGE_SIZE + 1, request)
+    def build_page(self, rows: list[Any], request: Request, ordering: tuple[str, ...]) -> list[Any]:
+        """Return the page of the first `fetch_size` `rows`, and set next_url."""
         page = rows[:PAGE_SIZE]
         self.next_url = None
         if len(rows) > PAGE_SIZE:
             last_key = [str(getattr(page[-1], name.lstrip("-"))) for name in ordering]
-            self.next_url = replace_query_param(
-                request.build_absolute_uri(), "cursor", signer.sign_object(last_key)
-            )
+            cursor = create_cursor_signer(ordering).sign_object(last_key)
+            self.next_url = replace_query_param(request.build_absolute_uri(), "cursor", cursor)
         return page
-
-    def fetch_rows(self, queryset: Any, row_count: int, request: Request) -> list[Any]:
-        return list(queryset[:row_count])
 
     def get_paginated_response(self, data: Any) -> Response:
         return Response({"results": data, "next": self.next_url})
@@ -64,6 +71,10 @@ class KeysetPagination(BasePagination):
 
 
 def get_cursor_signer(ordering: tuple[str, ...]) -> signing.Signer:
+    return signing.Signer(salt=f"cursor:{','.join(ordering)}")
+
+
+def create_cursor_signer(ordering: tuple[str, ...]) -> signing.Signer:
     return signing.Signer(salt=f"cursor:{','.join(ordering)}")
 
 

@@ -10,11 +10,11 @@ from rest_framework.response import Response
 from apps.accounts.base_views import VisibleRowsViewSet
 from apps.accounts.permissions import IsReadOnlyForSupport, IsRecruiterOrAdmin
 from apps.candidates.models import Candidate
+from apps.core.pagination import KeysetPagination
 from apps.core.serializers import validate_input
 from apps.core.writes import IdempotentCreateMixin, LastWriteWinsUpdateMixin
 from apps.submissions.filters import PlacementFilterSet, SubmissionFilterSet
 from apps.submissions.models import Placement, Submission
-from apps.submissions.pagination import VisibleSubmissionPagination
 from apps.submissions.permissions import IsReadOnlyForColleagues
 from apps.submissions.serializers import (
     DuplicateCheckSerializer,
@@ -42,13 +42,16 @@ class SubmissionViewSet(
     serializer_class = SubmissionSerializer
     filterset_class = SubmissionFilterSet
     permission_classes = [IsReadOnlyForSupport, IsReadOnlyForColleagues]
-    pagination_class = VisibleSubmissionPagination
     ordering = ("-submitted_at", "-id")
 
     def list(self, request: Request) -> Response:
-        # Not through get_queryset(): pagination_class selects the visible rows.
-        page = self.paginate_queryset(self.filter_queryset(Submission.objects.load_details()))
-        return self.get_paginated_response(self.get_serializer(page, many=True).data)
+        # Not through get_queryset(): select_first_visible_rows must follow the filters and cursor.
+        paginator = KeysetPagination()
+        matching_rows = self.filter_queryset(Submission.objects.load_details())
+        ordered_rows = paginator.apply_cursor(matching_rows, request, self.ordering)
+        visible_rows = ordered_rows.select_first_visible_rows(self.user, paginator.fetch_size)
+        page = paginator.build_page(list(visible_rows), request, self.ordering)
+        return paginator.get_paginated_response(self.get_serializer(page, many=True).data)
 
     def create_row(self, fields: dict[str, Any]) -> Submission:
         return create_submission(self.user, fields)

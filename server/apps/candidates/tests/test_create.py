@@ -66,6 +66,24 @@ def test_id_of_an_invisible_row_is_a_conflict(recruiter_client, other_company_ad
     assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
 
 
+def test_replay_after_a_deletion_is_a_conflict(recruiter_client):
+    candidate_id = post_candidate(recruiter_client).json()["id"]
+    recruiter_client.delete(f"/candidates/{candidate_id}")
+
+    response = post_candidate(recruiter_client, id=candidate_id)
+
+    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+
+
+def test_replay_after_a_reassignment_is_a_conflict(recruiter_client, admin_client, tech_recruiter):
+    candidate_id = post_candidate(recruiter_client).json()["id"]
+    admin_client.patch(f"/candidates/{candidate_id}", {"ownerId": tech_recruiter.id})
+
+    response = post_candidate(recruiter_client, id=candidate_id)
+
+    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+
+
 def test_skills_that_differ_in_case_are_stored_once(recruiter_client):
     response = post_candidate(recruiter_client, skills=["Spring  Boot", "spring boot", "C#"])
 

@@ -23,6 +23,24 @@ def test_replayed_create_stores_one_row(recruiter_client, body):
     assert len(recruiter_client.get("/submissions").json()["results"]) == 1
 
 
+def test_create_replays_after_the_candidate_is_deleted(recruiter_client, candidate, body):
+    body["id"] = uuid4()
+    recruiter_client.post("/submissions", body)
+    update_row(candidate, deleted_at="2026-03-02T12:00Z")
+
+    assert recruiter_client.post("/submissions", body).status_code == 200
+
+
+def test_create_replays_after_the_candidate_is_reassigned(
+    recruiter_client, tech_recruiter, candidate, body
+):
+    body["id"] = uuid4()
+    recruiter_client.post("/submissions", body)
+    update_row(candidate, owner=tech_recruiter)
+
+    assert recruiter_client.post("/submissions", body).status_code == 200
+
+
 def test_id_of_a_hidden_submission_is_a_conflict(tech_recruiter, post_submission):
     hidden_submission = SubmissionFactory(user=tech_recruiter)
 
