@@ -1,5 +1,7 @@
-import NativeDateTimePicker from "@react-native-community/datetimepicker";
-import { useState } from "react";
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from "@react-native-community/datetimepicker";
+import { useEffect, useEffectEvent, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 
 import { useTheme } from "../assets/theme";
@@ -12,30 +14,30 @@ const MODES = {
   time: { parseValue: (wallTime) => new Date(`2020-01-15T${wallTime}`), formatValue: getWallTime },
 };
 
-/** Open while mounted. `value` is YYYY-MM-DD for mode "date" and HH:mm for mode "time". */
-export function DateTimePicker({ mode, title, value, onSelect, onClose }) {
+// The library's component resets the open dialog to `value` whenever a callback prop changes.
+function AndroidDialog({ mode, initialDate, onConfirm, onClose }) {
+  const getInitialDate = useEffectEvent(() => initialDate);
+  const handleConfirm = useEffectEvent(onConfirm);
+  const handleClose = useEffectEvent(onClose);
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: getInitialDate(),
+      is24Hour: isClock24Hour(),
+      onValueChange: (event, selectedDate) => handleConfirm(selectedDate),
+      onDismiss: () => handleClose(),
+    });
+    return () => DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+function IosSheet({ mode, title, initialDate, onConfirm, onClose }) {
   const { colors, isDark } = useTheme();
-  const { parseValue, formatValue } = MODES[mode];
-  const [selection, setSelection] = useState(() => parseValue(value));
-
-  function confirmSelection(selectedDate) {
-    onClose();
-    onSelect(formatValue(selectedDate));
-  }
-
-  if (Platform.OS === "android") {
-    return (
-      <NativeDateTimePicker
-        mode={mode}
-        value={selection}
-        is24Hour={isClock24Hour()}
-        onValueChange={(event, selectedDate) => confirmSelection(selectedDate)}
-        onDismiss={onClose}
-      />
-    );
-  }
+  const [selection, setSelection] = useState(initialDate);
   return (
-    <Sheet title={title} onClose={onClose}>
+    // The sheet's pan gesture would compete with the time picker's wheels.
+    <Sheet title={title} canDragContent={false} onClose={onClose}>
       <NativeDateTimePicker
         mode={mode}
         display={mode === "date" ? "inline" : "spinner"}
@@ -45,8 +47,30 @@ export function DateTimePicker({ mode, title, value, onSelect, onClose }) {
         onValueChange={(event, selectedDate) => setSelection(selectedDate)}
         style={styles.picker}
       />
-      <Button label="Done" onPress={() => confirmSelection(selection)} />
+      <Button label="Done" onPress={() => onConfirm(selection)} />
     </Sheet>
+  );
+}
+
+const PlatformPicker = Platform.OS === "android" ? AndroidDialog : IosSheet;
+
+/** Open while mounted. `value` is YYYY-MM-DD for mode "date" and HH:mm for mode "time". */
+export function DateTimePicker({ mode, title, value, onSelect, onClose }) {
+  const { parseValue, formatValue } = MODES[mode];
+
+  function confirmSelection(selectedDate) {
+    onClose();
+    onSelect(formatValue(selectedDate));
+  }
+
+  return (
+    <PlatformPicker
+      mode={mode}
+      title={title}
+      initialDate={parseValue(value)}
+      onConfirm={confirmSelection}
+      onClose={onClose}
+    />
   );
 }
 

@@ -1,10 +1,26 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useEffect, useRef } from "react";
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radius, spacing, useTheme } from "../../assets/theme";
 import { AppText } from "../display/AppText";
+
+/** A sibling of the navigator, which it hides from VoiceOver. A native View ignores aria-modal. */
+function Container({ children }) {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
 
 function Backdrop(props) {
   return (
@@ -28,7 +44,7 @@ function Handle() {
 }
 
 /** A bottom sheet that is open while it is mounted. Sheets hold choices; forms are screens. */
-export function Sheet({ title, label = title, onClose, children }) {
+export function Sheet({ title, label = title, canDragContent = true, onClose, children }) {
   const modalRef = useRef(null);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -43,6 +59,10 @@ export function Sheet({ title, label = title, onClose, children }) {
     return () => subscription.remove();
   }, []);
 
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
+
   function handleDismiss() {
     // The library also reports a dismissal after unmount, when another sheet may be open.
     if (modalRef.current) onClose();
@@ -55,7 +75,9 @@ export function Sheet({ title, label = title, onClose, children }) {
       accessibilityRole={null}
       accessibilityLabel={null}
       onDismiss={handleDismiss}
+      enableContentPanningGesture={canDragContent}
       maxDynamicContentSize={height * 0.85}
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -81,6 +103,7 @@ export function Sheet({ title, label = title, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
+  container: { position: "absolute", inset: 0, pointerEvents: "box-none" },
   background: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   handle: { alignSelf: "center", width: 40, height: 5, margin: 10, borderRadius: radius.full },
   content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
