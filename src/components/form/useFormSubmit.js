@@ -1,4 +1,11 @@
 import { useRef } from "react";
+import { AccessibilityInfo } from "react-native";
+
+// VoiceOver does not announce a view with the role "alert".
+function announceFieldErrors(errors) {
+  const messages = Object.values(errors).map((error) => error.message);
+  AccessibilityInfo.announceForAccessibility(messages.join(". "));
+}
 
 /** Shows the `fields` of an ApiError at their inputs, and any other error as the form's root error. */
 function showSubmitError(form, error) {
@@ -21,9 +28,10 @@ export function useFormSubmit(form, onSubmit) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     try {
-      await form.handleSubmit(onSubmit)();
+      await form.handleSubmit(onSubmit, announceFieldErrors)();
     } catch (error) {
       showSubmitError(form, error);
+      AccessibilityInfo.announceForAccessibility(error.message);
     } finally {
       isRunningRef.current = false;
     }

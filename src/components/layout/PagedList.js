@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { memo } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, Keyboard, StyleSheet } from "react-native";
 
 import { spacing } from "../../assets/theme";
 import { QueryContent, RefetchErrorNotice } from "../states/QueryContent";
@@ -63,6 +63,7 @@ export function PagedList({
       refreshControl={useRefreshControl(query.refetch)}
       contentContainerStyle={useContentPadding()}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       initialNumToRender={8}
       windowSize={7}
       ListHeaderComponent={

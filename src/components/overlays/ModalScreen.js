@@ -2,14 +2,17 @@ import { Modal, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { useTheme } from "../../assets/theme";
 import { Screen, ScreenBannerContext } from "../layout/Screen";
 
 /** A full-screen picker that is open while it is mounted. It covers sheets and toasts. */
 export function ModalScreen({ title, onClose, children, ...screenProps }) {
+  const { colors } = useTheme();
   return (
     <Modal
       aria-label={title}
       animationType={useReducedMotion() ? "none" : "slide"}
+      backdropColor={colors.background}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}

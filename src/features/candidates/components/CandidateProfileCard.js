@@ -38,7 +38,7 @@ export function CandidateProfileCard({ candidate }) {
       </Row>
       <TagList tags={candidate.skills} />
       <Divider />
-      <Row canWrap gap="none" justify="space-around">
+      <Row canWrap gap="xs" justify="space-between">
         <Figure label="Experience" value={formatExperience(candidate.experienceYears)} />
         <Figure label="Visa" value={VISA_LABELS[candidate.visa]} />
         {candidate.rate != null && <Figure label="Rate" value={formatRate(candidate.rate)} />}

@@ -4,7 +4,7 @@ import { Chip, ChipRow, Column, SectionHeader } from "../../../components";
 import { joinParts } from "../../../helpers/format";
 import { formatJobRoute, useOpenRequirements } from "../../requirements";
 import { useFormFill } from "../hooks/useFormFill";
-import { getJobValues, getRequirementValues } from "../lib/submissionForm";
+import { getRecentJobValues, getRequirementValues } from "../lib/submissionForm";
 import { removeDuplicates } from "../lib/suggestions";
 
 const MAX_RECENT_JOB_COUNT = 10;
@@ -31,10 +31,6 @@ export function JobChoices({ recentJobs }) {
     .filter((job) => !requirementRoutes.includes(formatJobRoute(job)))
     .slice(0, MAX_RECENT_JOB_COUNT);
 
-  function selectJob(job) {
-    fillForm({ ...getJobValues(job), jobTitle: candidate?.jobTitle || job.jobTitle });
-  }
-
   return (
     <>
       <ChipSection title="Open requirements">
@@ -54,7 +50,7 @@ export function JobChoices({ recentJobs }) {
               key={route}
               label={route}
               isSelected={route === selectedRoute}
-              onPress={() => selectJob(job)}
+              onPress={() => fillForm(getRecentJobValues(job, candidate))}
             />
           );
         })}

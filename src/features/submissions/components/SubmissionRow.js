@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { radius, spacing, useTheme } from "../../../assets/theme";
@@ -48,6 +48,7 @@ export function SubmissionRow({ submission, showFollowUp, onPress, onOpenStatuse
   const canEdit = canEditSubmission(submission, useCurrentUser());
   const swipeableRef = useRef(null);
   const [isRevealed, setIsRevealed] = useState(false);
+  const { width: windowWidth } = useWindowDimensions();
 
   function selectStatus(status) {
     swipeableRef.current.close();
@@ -90,6 +91,8 @@ export function SubmissionRow({ submission, showFollowUp, onPress, onOpenStatuse
       enabled={canEdit}
       overshootRight={false}
       rightThreshold={48}
+      // A closed row leaves a swipe to the right to the back gesture of iOS.
+      dragOffsetFromLeftEdge={isRevealed ? undefined : windowWidth}
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={() => setIsRevealed(true)}
       onSwipeableClose={() => setIsRevealed(false)}

@@ -14,8 +14,12 @@ const EMPTY_JOB_VALUES = {
 };
 
 /** Returns the form values of a recent job, a requirement or a submission. */
-export function getJobValues({ vendorName, vendorContact = "", client, jobTitle, jobLocation }) {
+function getJobValues({ vendorName, vendorContact = "", client, jobTitle, jobLocation }) {
   return { vendorName: vendorName || DIRECT_CLIENT, vendorContact, client, jobTitle, jobLocation };
+}
+
+export function getRecentJobValues(job, candidate) {
+  return { ...getJobValues(job), jobTitle: candidate?.jobTitle || job.jobTitle };
 }
 
 export function getRequirementValues(requirement) {

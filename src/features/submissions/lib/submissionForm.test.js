@@ -1,4 +1,9 @@
-import { getEditFormValues, getSubmittedAt, validateSubmittedAt } from "./submissionForm";
+import {
+  getEditFormValues,
+  getRecentJobValues,
+  getSubmittedAt,
+  validateSubmittedAt,
+} from "./submissionForm";
 
 const TIME_ZONE = "America/Chicago";
 
@@ -21,4 +26,11 @@ it.each([
   ["2999-01-01", "09:00", "This can't be in the future"],
 ])("validates %s %s as %s", (submittedDate, submittedTime, expected) => {
   expect(validateSubmittedAt({ submittedDate, submittedTime }, TIME_ZONE)).toBe(expected);
+});
+
+it.each([
+  ["Data Engineer", "Data Engineer"],
+  ["", "Java Lead"],
+])("fills a recent job for a candidate titled %j with the title %j", (jobTitle, expected) => {
+  expect(getRecentJobValues({ jobTitle: "Java Lead" }, { jobTitle }).jobTitle).toBe(expected);
 });
