@@ -5,7 +5,7 @@ from apps.accounts.models import User
 from apps.candidates.models import CandidateQuerySet, CandidateStatus, Visa
 from apps.candidates.search import build_skill_condition, build_text_condition
 from apps.companies.periods import get_company_date
-from apps.core.filters import ApiFilterSet, VisibleRowFilter
+from apps.core.filters import ApiFilterSet, ChoiceListFilter, VisibleRowFilter
 from apps.core.models import MAX_TEXT_LENGTH
 
 
@@ -19,8 +19,8 @@ class SearchTextFilter(filters.CharFilter):
 class CandidateFilterSet(ApiFilterSet):
     search = SearchTextFilter(max_length=MAX_TEXT_LENGTH)
     skill = filters.CharFilter(method="filter_by_skill", max_length=MAX_TEXT_LENGTH)
-    status = filters.MultipleChoiceFilter(choices=CandidateStatus.choices, distinct=False)
-    visa = filters.MultipleChoiceFilter(choices=Visa.choices, distinct=False)
+    status = ChoiceListFilter(choices=CandidateStatus.choices)
+    visa = ChoiceListFilter(choices=Visa.choices)
     owner_id = VisibleRowFilter(User)
     is_idle = filters.BooleanFilter(method="filter_idle")
     visa_expires_soon = filters.BooleanFilter(method="filter_visa_expiring")

@@ -1,5 +1,6 @@
 from typing import Any
 
+from django import forms
 from django.db import models
 from django_filters import rest_framework as filters
 
@@ -13,6 +14,19 @@ class ApiFilterSet(filters.FilterSet):
     @classmethod
     def get_filters(cls) -> dict[str, filters.Filter]:
         return {convert_to_camel_case(name): item for name, item in super().get_filters().items()}
+
+
+class NonBlankSelectMultiple(forms.SelectMultiple):
+    def value_from_datadict(self, data: Any, files: Any, name: str) -> Any:
+        values = super().value_from_datadict(data, files, name)
+        return [] if values == [""] else values
+
+
+class ChoiceListFilter(filters.MultipleChoiceFilter):
+    """Matches any value of a repeated parameter. Like other filters, it ignores a blank one."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(distinct=False, widget=NonBlankSelectMultiple, **kwargs)
 
 
 class VisibleRowFilter(filters.UUIDFilter):

@@ -7,7 +7,7 @@ from django_filters import rest_framework as filters
 from apps.accounts.models import User
 from apps.candidates.models import Candidate
 from apps.core.errors import RowNotFoundError
-from apps.core.filters import ApiFilterSet, VisibleRowFilter
+from apps.core.filters import ApiFilterSet, ChoiceListFilter, VisibleRowFilter
 from apps.interviews.models import InterviewOutcome, InterviewQuerySet, InterviewRound
 from apps.submissions.filters import CompanyDateFilter
 from apps.submissions.models import Submission
@@ -27,8 +27,8 @@ class InterviewFilterSet(ApiFilterSet):
     )
     date_from = CompanyDateFilter(field_name="starts_at", lookup_expr="gte")
     date_to = CompanyDateFilter(field_name="starts_at", lookup_expr="lt")
-    round = filters.MultipleChoiceFilter(choices=InterviewRound.choices, distinct=False)
-    outcome = filters.MultipleChoiceFilter(choices=InterviewOutcome.choices, distinct=False)
+    round = ChoiceListFilter(choices=InterviewRound.choices)
+    outcome = ChoiceListFilter(choices=InterviewOutcome.choices)
     needs_outcome = filters.BooleanFilter(method="filter_needing_outcome")
     is_counted = filters.BooleanFilter(
         method="filter_counted", help_text="Omits cancelled and rescheduled interviews."

@@ -3,14 +3,14 @@ from django_filters import rest_framework as filters
 
 from apps.accounts.models import User
 from apps.candidates.filters import SearchTextFilter
-from apps.core.filters import ApiFilterSet, VisibleRowFilter
+from apps.core.filters import ApiFilterSet, ChoiceListFilter, VisibleRowFilter
 from apps.core.models import MAX_TEXT_LENGTH
 from apps.requirements.models import RequirementQuerySet, RequirementStatus
 
 
 class RequirementFilterSet(ApiFilterSet):
     search = SearchTextFilter(max_length=MAX_TEXT_LENGTH)
-    status = filters.MultipleChoiceFilter(choices=RequirementStatus.choices, distinct=False)
+    status = ChoiceListFilter(choices=RequirementStatus.choices)
     assignee_id = VisibleRowFilter(User, field_name="assignments__user_id")
     has_no_submissions = filters.BooleanFilter(method="filter_without_submissions")
 

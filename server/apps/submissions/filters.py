@@ -8,7 +8,7 @@ from apps.accounts.models import User
 from apps.candidates.models import Candidate
 from apps.companies.periods import get_company_date, get_period_bounds
 from apps.core.fields import validate_year
-from apps.core.filters import ApiFilterSet, VisibleRowFilter
+from apps.core.filters import ApiFilterSet, ChoiceListFilter, VisibleRowFilter
 from apps.core.models import MAX_TEXT_LENGTH
 from apps.requirements.models import Requirement
 from apps.submissions.models import PlacementQuerySet, SubmissionQuerySet, SubmissionStatus
@@ -53,7 +53,7 @@ class SubmissionFilterSet(SupportRestrictedFilterSet):
     )
     vendor_name = filters.CharFilter(method="filter_by_whole_name", max_length=MAX_TEXT_LENGTH)
     client = filters.CharFilter(method="filter_by_whole_name", max_length=MAX_TEXT_LENGTH)
-    status = filters.MultipleChoiceFilter(choices=SubmissionStatus.choices, distinct=False)
+    status = ChoiceListFilter(choices=SubmissionStatus.choices)
     is_quiet = filters.BooleanFilter(method="filter_quiet")
 
     def filter_by_vendor(self, submissions: QuerySet, name: str, text: str) -> QuerySet:

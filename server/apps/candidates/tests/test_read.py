@@ -43,6 +43,12 @@ def test_visa_filter_selects_one_visa(recruiter, recruiter_client):
     assert list_field(recruiter_client, "visa", visa="GC") == ["GC"]
 
 
+def test_blank_filters_are_ignored(recruiter, recruiter_client):
+    CandidateFactory(owner=recruiter, visa="GC")
+
+    assert list_field(recruiter_client, "visa", search="", status="", visa="", skill="") == ["GC"]
+
+
 def test_status_filter_accepts_several_statuses(recruiter, recruiter_client):
     for status in ["available", "on_bench", "placed"]:
         CandidateFactory(owner=recruiter, status=status)

@@ -113,6 +113,23 @@ def test_recalculation_counts_only_a_placement_that_has_not_ended(
     assert get_candidate_status() == expected_status
 
 
+@pytest.mark.parametrize(
+    ("now", "expected_status"),
+    [("2027-03-10T05:59Z", "placed"), ("2027-03-10T06:00Z", "available")],
+)
+def test_placement_ends_when_its_end_date_starts_in_company_time(
+    recruiter, candidate, body, time_machine, now, expected_status
+):
+    time_machine.move_to(now)
+    client = create_client(recruiter)
+    dates = {"startDate": "2027-01-04", "endDate": "2027-03-10"}
+    client.post("/submissions", {**body, **dates, "status": "placed"})
+
+    client.post("/submissions", {**body, "status": "rejected"})
+
+    assert client.get(f"/candidates/{candidate.id}").json()["status"] == expected_status
+
+
 @pytest.mark.parametrize("status", ["inactive", "placed"])
 def test_recalculation_keeps_a_status_that_a_user_set(
     recruiter_client, candidate, post_submission, patch_submission, get_candidate_status, status
