@@ -1,7 +1,7 @@
-import { useState } from "react";
 import { useController } from "react-hook-form";
 
 import { AppText, Avatar, FieldFrame, ListRow, RowGroup } from "../../../components";
+import { usePickerVisibility } from "../hooks/usePickerVisibility";
 import { formatCandidateSummary } from "../lib/candidateLabels";
 import { CandidatePicker } from "./CandidatePicker";
 
@@ -12,7 +12,7 @@ export function CandidateField({ onSelect }) {
     rules: { required: "Choose a candidate" },
   });
   const { ref, value: candidate, onChange } = field;
-  const [isPickerVisible, setIsPickerVisible] = useState(!candidate);
+  const [isPickerVisible, setIsPickerVisible] = usePickerVisibility(!candidate);
   const openPicker = () => setIsPickerVisible(true);
 
   function handleSelect(selectedCandidate) {
