@@ -11,6 +11,13 @@ from apps.core.naming import convert_to_camel_case
 class ApiFilterSet(filters.FilterSet):
     """Exposes snake_case filters as camelCase query parameters."""
 
+    def __init__(self, data: Any = None, *args: Any, **kwargs: Any) -> None:
+        # FilterSet copies each of base_filters and builds its form field, on every request.
+        self.base_filters: dict[str, filters.Filter] = {
+            name: item for name, item in self.base_filters.items() if name in (data or {})
+        }
+        super().__init__(data, *args, **kwargs)
+
     @classmethod
     def get_filters(cls) -> dict[str, filters.Filter]:
         return {convert_to_camel_case(name): item for name, item in super().get_filters().items()}
