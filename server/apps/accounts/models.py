@@ -70,10 +70,6 @@ class User(CompanyModel, AbstractBaseUser):
     def can_sign_in(self) -> bool:
         return self.active and self.invited_at is None
 
-    def lock_and_reload(self) -> None:
-        """Lock the row until the transaction ends, and read its current values."""
-        self.refresh_from_db(from_queryset=User.objects.select_for_update(no_key=True))
-
 
 class PastSchedule(CompanyModel):
     """The schedule that a user had on the work dates before `replaced_on`."""

@@ -5,7 +5,7 @@ from django.utils import timezone
 from apps.accounts.codes import issue_code
 from apps.accounts.mail import build_password_reset_mail
 from apps.accounts.models import CodePurpose, OneTimeCode, Session, User
-from apps.companies.models import Company
+from apps.companies.services import run_for_each_company
 from apps.core.after_commit import enqueue_task
 from apps.core.isolation import open_company_transaction
 
@@ -27,10 +27,12 @@ def send_password_reset_code(company_id: str, email: str) -> None:
             enqueue_task(deliver_mail, *build_password_reset_mail(user, code))
 
 
+def delete_expired_company_credentials() -> None:
+    now = timezone.now()
+    Session.objects.filter(expires_at__lt=now).delete()
+    OneTimeCode.objects.filter(expires_at__lt=now).delete()
+
+
 @shared_task
 def delete_expired_credentials() -> None:
-    now = timezone.now()
-    for company_id in Company.objects.values_list("id", flat=True):
-        with open_company_transaction(company_id):
-            Session.objects.filter(expires_at__lt=now).delete()
-            OneTimeCode.objects.filter(expires_at__lt=now).delete()
+    run_for_each_company(delete_expired_company_credentials)

@@ -100,9 +100,5 @@ class CandidateSerializer(SyncedModelSerializer[Candidate]):
         return fields
 
 
-class CandidateCountSerializer(ApiSerializer):
-    count = serializers.IntegerField()
-
-
 class SkillListSerializer(ApiSerializer):
     skills = serializers.ListField(child=serializers.CharField())

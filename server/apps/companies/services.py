@@ -1,11 +1,13 @@
 import re
 import secrets
 import string
+from collections.abc import Callable
 from uuid import UUID
 
 from django.utils.text import slugify
 
 from apps.companies.models import Company
+from apps.core.isolation import open_company_transaction
 
 GENERATED_CODE_LENGTH = 10
 MAX_CODE_PREFIX_LENGTH = 5
@@ -24,3 +26,10 @@ def generate_company_code(company_name: str) -> str:
         code = prefix + "".join(secrets.choice(string.digits) for _ in range(digit_count))
         if not Company.objects.filter(code=code).exists():
             return code
+
+
+def run_for_each_company(operation: Callable[[], object]) -> None:
+    """Call `operation` once for each company, in a transaction of that company."""
+    for company_id in Company.objects.values_list("id", flat=True):
+        with open_company_transaction(company_id):
+            operation()

@@ -28,6 +28,10 @@ class CompanyModel(models.Model):
             CompanyIsolationPolicy(name="%(app_label)s_%(class)s_isolation")
         ]
 
+    def lock_and_reload(self) -> None:
+        """Lock the row until the transaction ends, and read its current values."""
+        self.refresh_from_db(from_queryset=type(self)._base_manager.select_for_update(no_key=True))
+
 
 class SyncedModel(CompanyModel):
     """A record that the app edits offline. `updated_at` is the time of the last user edit."""

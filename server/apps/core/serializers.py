@@ -94,6 +94,10 @@ def validate_input(
     return serializer.validated_data
 
 
+class RowCountSerializer(ApiSerializer):
+    count = serializers.IntegerField()
+
+
 class WriteMetadataSerializer(ApiSerializer):
     """The fields that make a write idempotent and order it against other writes."""
 

@@ -6,7 +6,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 from rest_framework.exceptions import APIException
 
-from apps.companies.models import Company
+from apps.companies.services import run_for_each_company
 from apps.core.after_commit import enqueue_task
 from apps.core.error_responses import flatten_messages
 from apps.core.isolation import open_company_transaction
@@ -64,17 +64,18 @@ def recover_stalled_jobs(jobs: QuerySet[ImportJob]) -> None:
             enqueue_job(job)
 
 
+def delete_expired_company_imports() -> None:
+    """Delete abandoned imports and the refused rows of finished ones, and restart stalled ones."""
+    unfinished_statuses = [ImportStatus.CHECKING, ImportStatus.READY, ImportStatus.FAILED]
+    jobs = ImportJob.objects.defer_row_data()
+    expired_jobs = jobs.filter(queued_at__lt=timezone.now() - RETENTION_PERIOD)
+    for job in expired_jobs.filter(status__in=unfinished_statuses).select_for_update():
+        delete_upload(job)
+        job.delete()
+    expired_jobs.filter(refused_rows__isnull=False).update(refused_rows=None)
+    recover_stalled_jobs(jobs)
+
+
 @shared_task
 def delete_expired_imports() -> None:
-    """Delete abandoned imports, and the refused rows of finished ones."""
-    expiry_time = timezone.now() - RETENTION_PERIOD
-    unfinished_statuses = [ImportStatus.CHECKING, ImportStatus.READY, ImportStatus.FAILED]
-    for company_id in Company.objects.values_list("id", flat=True):
-        with open_company_transaction(company_id):
-            jobs = ImportJob.objects.defer_row_data()
-            expired_jobs = jobs.filter(queued_at__lt=expiry_time)
-            for job in expired_jobs.filter(status__in=unfinished_statuses).select_for_update():
-                delete_upload(job)
-                job.delete()
-            expired_jobs.filter(refused_rows__isnull=False).update(refused_rows=None)
-            recover_stalled_jobs(jobs)
+    run_for_each_company(delete_expired_company_imports)

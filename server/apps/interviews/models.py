@@ -45,6 +45,9 @@ class InterviewOutcome(models.TextChoices):
     CANCELLED = "cancelled"
 
 
+UNCOUNTED_OUTCOMES = (InterviewOutcome.CANCELLED, InterviewOutcome.RESCHEDULED)
+
+
 class InterviewQuerySet(models.QuerySet["Interview"]):
     def filter_visible_rows(self, user: User) -> Self:
         if user.is_support:
@@ -67,7 +70,7 @@ class InterviewQuerySet(models.QuerySet["Interview"]):
 
     def filter_counted(self) -> Self:
         """Select the interviews that count in totals and earn points."""
-        return self.exclude(outcome__in=[InterviewOutcome.CANCELLED, InterviewOutcome.RESCHEDULED])
+        return self.exclude(outcome__in=UNCOUNTED_OUTCOMES)
 
     def filter_needing_outcome(self) -> Self:
         """Select the open interviews that have ended."""

@@ -1,7 +1,6 @@
 from celery import shared_task
 
-from apps.companies.models import Company
-from apps.core.isolation import open_company_transaction
+from apps.companies.services import run_for_each_company
 from apps.interviews.models import Interview
 from apps.interviews.services.reminders import send_reminders
 
@@ -9,6 +8,4 @@ from apps.interviews.services.reminders import send_reminders
 @shared_task
 def send_due_reminders() -> None:
     """Sweep every company. A task with an ETA is unsuitable, because Redis redelivers it."""
-    for company_id in Company.objects.values_list("id", flat=True):
-        with open_company_transaction(company_id):
-            send_reminders(Interview.objects.all())
+    run_for_each_company(lambda: send_reminders(Interview.objects.all()))

@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from datetime import date, timedelta
 
 
@@ -6,7 +7,7 @@ def list_dates(start_date: date, end_date: date) -> list[date]:
     return [start_date + timedelta(days=index) for index in range((end_date - start_date).days + 1)]
 
 
-def is_working_weekday(working_days: list[int], day: date) -> bool:
+def is_working_weekday(working_days: Collection[int], day: date) -> bool:
     return day.isoweekday() % 7 in working_days
 
 

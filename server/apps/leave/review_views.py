@@ -8,12 +8,12 @@ from rest_framework.response import Response
 
 from apps.accounts.base_views import VisibleRowsViewSet
 from apps.accounts.permissions import IsAdmin
-from apps.core.serializers import validate_input
+from apps.core.serializers import RowCountSerializer, validate_input
 from apps.core.writes import IdempotentCreateMixin
 from apps.leave.filters import ReviewedRequestFilterSet
 from apps.leave.models import RequestStatus
 from apps.leave.reviews import ReviewWorkflow, lock_user_attendance
-from apps.leave.serializers import DecisionSerializer, PendingCountSerializer
+from apps.leave.serializers import DecisionSerializer
 
 
 class ReviewedRequestViewSet(
@@ -52,7 +52,7 @@ class ReviewedRequestViewSet(
     def cancel_request(self, request: Request, pk: str) -> Response:
         return self.handle_decision(RequestStatus.CANCELLED)
 
-    @extend_schema(responses=PendingCountSerializer)
+    @extend_schema(responses=RowCountSerializer)
     @action(detail=False, url_path="pending-count")
     def get_pending_count(self, request: Request) -> Response:
         return Response({"count": self.get_queryset().filter(status=RequestStatus.PENDING).count()})

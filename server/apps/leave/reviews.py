@@ -2,8 +2,8 @@
 
 from dataclasses import dataclass
 
+from apps.accounts.events import publish_user_change
 from apps.accounts.models import Role, User
-from apps.core.after_commit import publish_change
 from apps.core.errors import ApiError
 from apps.core.writes import save_changes
 from apps.leave.dates import format_date_range
@@ -15,12 +15,6 @@ from apps.notifications.services import notify_users
 def lock_user_attendance(user: User) -> None:
     """Serialize the leave and attendance writes of `user` until the transaction ends."""
     User.objects.select_for_update(no_key=True).values("id").get(pk=user.pk)
-
-
-def publish_user_change(user: User, topics: list[str]) -> None:
-    """Publish `topics` to those who can see the rows of `user`: the user and the admins."""
-    admin_ids = User.objects.filter(role=Role.ADMIN).values_list("id", flat=True)
-    publish_change(user.company_id, topics, {user.id, *admin_ids})
 
 
 @dataclass(frozen=True)

@@ -39,10 +39,6 @@ class DecisionSerializer(ApiSerializer):
     reviewer_comment = TextField(max_length=MAX_COMMENT_LENGTH, allow_blank=True, default="")
 
 
-class PendingCountSerializer(ApiSerializer):
-    count = serializers.IntegerField()
-
-
 class LeaveOverlapSerializer(ApiSerializer):
     user_name = serializers.CharField()
     status = serializers.ChoiceField(RequestStatus.choices)

@@ -5,8 +5,8 @@ from django.apps import apps
 from django.utils.text import Truncator
 from rest_framework.exceptions import ValidationError
 
-from apps.accounts.models import Role, User
-from apps.core.after_commit import publish_change
+from apps.accounts.events import publish_user_change
+from apps.accounts.models import User
 from apps.core.errors import RowNotFoundError
 from apps.notifications.models import Feedback, FeedbackTargetType, NotificationKind
 from apps.notifications.services import notify_users
@@ -72,6 +72,5 @@ def send_feedback(sender: User, fields: dict[str, Any]) -> Feedback:
         target_type="feedback",
         target_id=feedback.id,
     )
-    admin_ids = User.objects.filter(role=Role.ADMIN).values_list("id", flat=True)
-    publish_change(sender.company_id, ["feedback"], {feedback.recipient_id, *admin_ids})
+    publish_user_change(feedback.recipient, ["feedback"])
     return feedback

@@ -1,5 +1,6 @@
 from django.utils import timezone
 
+from apps.accounts.events import publish_user_change
 from apps.accounts.models import User
 from apps.accounts.workdays import Workday, find_workday
 from apps.attendance.errors import AlreadyCheckedInError, NoOfficeError, NotCheckedInError
@@ -12,7 +13,7 @@ from apps.attendance.geofence import (
 from apps.attendance.models import Attendance
 from apps.companies.models import Office
 from apps.core.writes import save_changes
-from apps.leave.reviews import lock_user_attendance, publish_user_change
+from apps.leave.reviews import lock_user_attendance
 
 
 def require_office(user: User) -> Office:

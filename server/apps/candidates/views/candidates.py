@@ -11,12 +11,12 @@ from apps.accounts.permissions import IsReadOnlyForSupport
 from apps.candidates.filters import CandidateFilterSet
 from apps.candidates.models import Candidate
 from apps.candidates.serializers import (
-    CandidateCountSerializer,
     CandidateSerializer,
     SkillListSerializer,
 )
 from apps.candidates.services.editing import create_candidate, delete_candidate, update_candidate
 from apps.candidates.services.skills import list_common_skills
+from apps.core.serializers import RowCountSerializer
 from apps.core.writes import IdempotentCreateMixin, LastWriteWinsUpdateMixin
 
 
@@ -42,7 +42,7 @@ class CandidateViewSet(
     def perform_destroy(self, instance: Any) -> None:
         delete_candidate(instance)
 
-    @extend_schema(responses=CandidateCountSerializer)
+    @extend_schema(responses=RowCountSerializer)
     @action(detail=False, url_path="count")
     def get_count(self, request: Request) -> Response:
         return Response({"count": self.get_queryset().count()})

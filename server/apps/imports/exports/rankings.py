@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -9,6 +7,7 @@ from apps.accounts.models import Role
 from apps.accounts.permissions import IsAdmin
 from apps.core.serializers import validate_input
 from apps.imports.exports.workbook import XLSX_RESPONSES, Worksheet, build_workbook_response
+from apps.reports.date_ranges import get_end_date, get_start_date
 from apps.reports.serializers.rankings import RankingsQuerySerializer
 from apps.reports.services.rankings import get_rankings
 
@@ -35,8 +34,8 @@ class RankingsExportView(AuthenticatedView):
                 row.submission_count,
                 row.interview_count,
                 row.placement_count,
-                period.starts_at.date(),
-                period.ends_at.date() - timedelta(days=1),
+                get_start_date(period),
+                get_end_date(period),
             ]
             for row in rows
         ]

@@ -30,10 +30,7 @@ def build_workbook_response(file_stem: str, worksheets: list[Worksheet]) -> Http
     with Workbook(output, {"constant_memory": True, "remove_timezone": True}) as workbook:
         for worksheet in worksheets:
             write_worksheet(workbook, worksheet)
-    headers = {
-        "Content-Disposition": content_disposition_header(True, f"{file_stem}.xlsx"),
-        "Cache-Control": "no-store",
-    }
+    headers = {"Content-Disposition": content_disposition_header(True, f"{file_stem}.xlsx")}
     return HttpResponse(output.getvalue(), content_type=XLSX_MEDIA_TYPE, headers=headers)
 
 

@@ -29,7 +29,7 @@ from apps.submissions.services.duplicates import (
 )
 from apps.submissions.services.editing import build_submission
 from apps.submissions.services.placements import build_placement, validate_placement_dates
-from apps.submissions.services.status_links import lock_row, recalculate_candidate_status
+from apps.submissions.services.status_links import recalculate_candidate_status
 
 UNDISCLOSED_CLIENT = "Client not disclosed"
 NOON = time(12)
@@ -229,7 +229,7 @@ class SubmissionImporter(Importer):
         )
         submissions.only("id").delete()
         for candidate in linked_candidates:
-            lock_row(candidate)
+            candidate.lock_and_reload()
             recalculate_candidate_status(candidate, timezone.now())
         for candidate in candidates_with_duplicates:
             recalculate_duplicates(candidate)

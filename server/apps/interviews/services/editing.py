@@ -7,7 +7,7 @@ from apps.candidates.models import Candidate, CandidateStatus
 from apps.core.after_commit import publish_change
 from apps.core.writes import save_changes
 from apps.interviews.errors import CandidateDeletedError, CandidateUnavailableError
-from apps.interviews.models import Interview, InterviewOutcome
+from apps.interviews.models import UNCOUNTED_OUTCOMES, Interview
 from apps.interviews.services.access import can_schedule_interview
 from apps.interviews.services.notifications import notify_about_change, notify_about_creation
 from apps.interviews.services.reminders import send_reminders
@@ -15,11 +15,8 @@ from apps.submissions.models import SubmissionStatus
 from apps.submissions.services.status_links import (
     link_candidate_status,
     link_submission_status,
-    lock_row,
     recalculate_candidate_status,
 )
-
-NOT_HELD_OUTCOMES = (InterviewOutcome.CANCELLED, InterviewOutcome.RESCHEDULED)
 
 
 def lock_candidate(candidate_id: UUID) -> Candidate | None:
@@ -41,7 +38,7 @@ def link_statuses(interview: Interview, candidate: Candidate, *, links_submissio
     """Apply the saved outcome of `interview` to the locked `candidate` and to its submission."""
     linked_at = interview.updated_at
     if submission := interview.submission:
-        lock_row(submission)
+        submission.lock_and_reload()
         if submission.status == SubmissionStatus.PLACED:
             return
         if links_submission:
@@ -63,7 +60,9 @@ def create_interview(actor: User, fields: dict[str, Any]) -> Interview:
         interview.support_user = actor
     interview.save()
 
-    link_statuses(interview, candidate, links_submission=interview.outcome not in NOT_HELD_OUTCOMES)
+    link_statuses(
+        interview, candidate, links_submission=interview.outcome not in UNCOUNTED_OUTCOMES
+    )
     reminder_count = send_reminders(Interview.objects.filter(pk=interview.pk))
     if reminder_count == 0:
         notify_about_creation(actor, interview)

@@ -11,7 +11,7 @@ from django.utils import timezone
 from apps.accounts.models import RECRUITER_ROLES
 from apps.companies.models import Company, get_default_working_days
 from apps.companies.periods import Period, get_company_date, get_period_bounds
-from apps.leave.dates import list_dates
+from apps.leave.dates import is_working_weekday, list_dates
 from apps.reports.date_ranges import get_end_date, get_start_date
 
 ON_PACE_RATIO = 0.9
@@ -64,7 +64,7 @@ def calculate_targets(company: Company, period: Period, users: QuerySet) -> dict
         work_dates = [
             day
             for day in period_dates
-            if day >= first_date and day.isoweekday() % 7 in working_days
+            if day >= first_date and is_working_weekday(working_days, day)
         ]
         return Target(
             per_day=per_day,

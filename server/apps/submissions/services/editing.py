@@ -13,7 +13,6 @@ from apps.submissions.services.duplicates import (
 from apps.submissions.services.placements import delete_placement, save_placement
 from apps.submissions.services.status_links import (
     link_candidate_status,
-    lock_row,
     recalculate_candidate_status,
 )
 
@@ -27,7 +26,7 @@ def create_submission(actor: User, fields: dict[str, Any]) -> Submission:
     placement_dates = fields.pop("placement", {})
     submission = build_submission(actor, fields)
     candidate = submission.candidate
-    lock_row(candidate)
+    candidate.lock_and_reload()
     mark_duplicates([submission])
     submission.save(force_insert=True)
 

@@ -6,7 +6,7 @@ To avoid deadlocks, a transaction locks the candidate before any of the candidat
 
 from datetime import date, datetime
 
-from django.db.models import Model, Q
+from django.db.models import Q
 
 from apps.candidates.models import Candidate, CandidateStatus
 from apps.companies.periods import get_company_date
@@ -15,11 +15,6 @@ from apps.core.writes import save_changes
 from apps.submissions.models import OPEN_SUBMISSION_STATUSES, Submission, SubmissionStatus
 
 PRESERVED_MANUAL_STATUSES = (CandidateStatus.INACTIVE, CandidateStatus.PLACED)
-
-
-def lock_row(row: Model) -> None:
-    """Lock `row` until the transaction ends, and reload its fields."""
-    row.refresh_from_db(from_queryset=type(row)._base_manager.select_for_update(no_key=True))
 
 
 def derive_bench_since(candidate: Candidate) -> date | None:

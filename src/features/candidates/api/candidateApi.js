@@ -17,7 +17,7 @@ export function fetchCandidate(candidateId) {
   return httpClient.get(`/candidates/${candidateId}`);
 }
 
-/** @returns {Promise<Schemas["CandidateCount"]>} */
+/** @returns {Promise<Schemas["RowCount"]>} */
 export function fetchCandidateCount() {
   return httpClient.get("/candidates/count");
 }

@@ -16,7 +16,7 @@ export function fetchRequestPage(resource, params) {
   return httpClient.get(resource.path, { params });
 }
 
-/** @returns {Promise<import("../../../api/schema").components["schemas"]["PendingCount"]>} */
+/** @returns {Promise<import("../../../api/schema").components["schemas"]["RowCount"]>} */
 export function fetchPendingCount(resource) {
   return httpClient.get(`${resource.path}/pending-count`);
 }
