@@ -1,5 +1,6 @@
 import { createParser } from "eventsource-parser";
 
+import { applyJitter } from "../helpers/jitter";
 import { ApiError } from "./ApiError";
 import { sendWithToken } from "./httpClient";
 
@@ -50,8 +51,7 @@ export function openEventStream(services, { onConnect, onChange, onDisconnect })
   function scheduleReconnect() {
     if (isClosed) return;
     onDisconnect();
-    // Jitter spreads the reconnects of all devices after a server restart.
-    restartTimer(connectStream, reconnectDelayMs * (0.5 + Math.random() / 2));
+    restartTimer(connectStream, applyJitter(reconnectDelayMs));
     reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
   }
 

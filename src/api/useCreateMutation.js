@@ -1,24 +1,23 @@
-import { useRef } from "react";
+import { useState } from "react";
 
 import { useServices } from "../services";
 import { useOnlineMutation } from "./useOnlineMutation";
 
 /**
  * An online create that adds a client `id` to the fields. A retry with equal fields repeats the
- * id, so a lost response never causes a second row.
+ * id, so a lost response never causes a second row. Edited fields get a new id, because the server
+ * would treat them as a replay.
  */
 export function useCreateMutation({ mutationFn, ...options }) {
   const { crypto } = useServices();
-  const lastAttemptRef = useRef(null);
+  const [idsByFields] = useState(() => new Map());
   return useOnlineMutation({
     ...options,
     async mutationFn(fields) {
-      const serializedFields = JSON.stringify(fields);
-      if (lastAttemptRef.current?.serializedFields !== serializedFields) {
-        lastAttemptRef.current = { serializedFields, id: crypto.createId() };
-      }
-      const row = await mutationFn({ ...fields, id: lastAttemptRef.current.id });
-      lastAttemptRef.current = null;
+      const key = JSON.stringify(fields);
+      if (!idsByFields.has(key)) idsByFields.set(key, crypto.createId());
+      const row = await mutationFn({ ...fields, id: idsByFields.get(key) });
+      idsByFields.clear();
       return row;
     },
   });

@@ -57,3 +57,12 @@ export async function fetchAllRows(fetchPage, filters = {}, maxRowCount = Infini
   } while (cursor && rows.length < maxRowCount);
   return rows;
 }
+
+/** Returns the row `rowId` of any cached paged query under `queryKey`, or undefined. */
+export function findListedRow(queryClient, queryKey, rowId) {
+  return queryClient
+    .getQueriesData({ queryKey })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.results)
+    .find(({ id }) => id === rowId);
+}

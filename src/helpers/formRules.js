@@ -1,9 +1,11 @@
+import { formatNumber } from "./format";
+
 // These limits repeat the server's, so that input is validated offline.
 export const MAX_TEXT_LENGTH = 120;
 const MAX_LONG_TEXT_LENGTH = 4000;
 const DECIMAL_PATTERN = /^(\d+([.,]\d{0,2})?|[.,]\d{1,2})$/;
 
-function createLengthRules(maxLength) {
+export function createLengthRules(maxLength) {
   return { maxLength: { value: maxLength, message: `Use ${maxLength} characters or fewer` } };
 }
 
@@ -29,6 +31,17 @@ export function createDecimalRules({ min, max, message, isRequired = false }) {
       const value = parseDecimal(text);
       if (value === null) return !isRequired || message;
       return (DECIMAL_PATTERN.test(text.trim()) && value >= min && value <= max) || message;
+    },
+  };
+}
+
+/** Form rules for a whole number from 0 to `max`. */
+export function createIntegerRules({ max, isRequired = true }) {
+  const message = `Enter 0 to ${formatNumber(max)}`;
+  return {
+    validate(text) {
+      if (text.trim() === "") return !isRequired || message;
+      return (/^\d+$/.test(text.trim()) && Number(text) <= max) || message;
     },
   };
 }

@@ -109,6 +109,8 @@ export const WEEKDAY_NAMES = [
   "Saturday",
 ];
 
+export const DEFAULT_WORKING_DAYS = [1, 2, 3, 4, 5];
+
 /** Returns 0 for Sunday to 6 for Saturday. */
 export function getWeekday(date) {
   return dayjs.utc(date).day();
@@ -120,6 +122,12 @@ export function getWeekStart(date, weekStartsOn) {
 
 export function getMonthStart(date) {
   return dayjs.utc(date).startOf("month").format(DATE_FORMAT);
+}
+
+/** Returns the first and last date of the month of `date`, as a list's date filters. */
+export function getMonthRange(date) {
+  const dateFrom = getMonthStart(date);
+  return { dateFrom, dateTo: addDays(addMonths(dateFrom, 1), -1) };
 }
 
 /** Formats `date` with a dayjs `pattern`. */

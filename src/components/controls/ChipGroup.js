@@ -1,18 +1,17 @@
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../assets/theme";
-import { Chip } from "./Chip";
+import { CheckableChip } from "./CheckableChip";
 
 /** A one-tap choice among a few `options`. `label` is its accessible name. */
 export function ChipGroup({ label, options, value, onChange }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.options}>
       {options.map((option) => (
-        <Chip
+        <CheckableChip
           key={String(option.value)}
           role="radio"
-          aria-checked={option.value === value}
-          isSelected={option.value === value}
+          isChecked={option.value === value}
           label={option.label}
           onPress={() => onChange(option.value)}
         />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../assets/theme";
 import { matchesSearch } from "../../helpers/search";
 import { Chip, ChipRow } from "../controls/Chip";
+import { RemovableChip } from "../controls/RemovableChip";
 import { FieldFrame } from "./FieldFrame";
 import { TextInputBox } from "./TextInputBox";
 
@@ -56,14 +57,7 @@ export function TagField({
       {tags.length > 0 && (
         <View style={styles.tags}>
           {tags.map((tag) => (
-            <Chip
-              key={tag}
-              isSelected
-              label={tag}
-              aria-label={`Remove ${tag}`}
-              trailingIcon="close"
-              onPress={() => removeTag(tag)}
-            />
+            <RemovableChip key={tag} label={tag} onPress={() => removeTag(tag)} />
           ))}
         </View>
       )}

@@ -41,6 +41,13 @@ export function DetailRow({ label, value }) {
   );
 }
 
+/** Returns a DetailRow for each truthy value, as an array so that a RowGroup divides them. */
+export function renderDetailRows(valuesByLabel) {
+  return Object.entries(valuesByLabel)
+    .filter(([, value]) => value)
+    .map(([label, value]) => <DetailRow key={label} label={label} value={value} />);
+}
+
 const styles = StyleSheet.create({
   row: {
     minHeight: 52,

@@ -3,11 +3,10 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { spacing } from "../../assets/theme";
 import { matchesSearch } from "../../helpers/search";
+import { RadioRow } from "../controls/RadioRow";
 import { SearchField } from "../controls/SearchField";
 import { AppText } from "../display/AppText";
-import { Icon } from "../display/Icon";
 import { Divider } from "../layout/Divider";
-import { ListRow } from "../layout/ListRow";
 import { RowGroup } from "../layout/RowGroup";
 import { useContentPadding } from "../layout/ScrollContent";
 import { NoMatchState } from "../states/EmptyState";
@@ -39,15 +38,12 @@ function SearchableOptionList({ options, renderOption }) {
 /** Picks one of `options` ({ value, label, hint }): in a sheet, or with search when many. */
 export function OptionPicker({ title, options, value, onSelect, onClose }) {
   function renderOption(option) {
-    const isSelected = option.value === value;
     return (
-      <ListRow
+      <RadioRow
         key={String(option.value)}
-        role="radio"
-        aria-checked={isSelected}
+        isChecked={option.value === value}
         title={option.label}
         subtitle={option.hint}
-        trailing={isSelected && <Icon name="checkmark-circle" size={22} color="accent" />}
         onPress={() => {
           onClose();
           onSelect(option.value);

@@ -8,7 +8,7 @@ export { InterviewTimeCard } from "./components/InterviewTimeCard";
 export { InterviewTimeFields } from "./components/InterviewTimeFields";
 export { useInterview, useInterviewList } from "./hooks/useInterviewQueries";
 export { useSaveInterview } from "./hooks/useInterviewWrites";
-export { canEditInterview } from "./lib/interviewAccess";
+export { canEditInterview, getFeedbackRecipientId } from "./lib/interviewAccess";
 export {
   createDraftForCandidate,
   createDraftForSubmission,

@@ -1,50 +1,13 @@
 import {
   AddButton,
-  Chip,
-  ChipRow,
   EmptyState,
-  FilterChip,
   NoMatchState,
   PagedList,
   Screen,
   useFilters,
 } from "../../components";
-import { useColleagueOptions } from "../../features/colleagues";
-import { FeedbackPreviewCard, useFeedbackList } from "../../features/feedback";
+import { FeedbackFilters, FeedbackPreviewCard, useFeedbackList } from "../../features/feedback";
 import { useCurrentUser } from "../../features/session";
-
-function FeedbackFilters({ filters, onChange }) {
-  const user = useCurrentUser();
-  const recipientOptions = useColleagueOptions(undefined, filters.toId);
-  const isSent = filters.fromId === user.id;
-  const isReceived = filters.toId === user.id;
-  return (
-    <ChipRow>
-      <Chip
-        role="checkbox"
-        label="Sent by me"
-        aria-checked={isSent}
-        isSelected={isSent}
-        onPress={() => onChange({ fromId: isSent ? null : user.id, toId: null })}
-      />
-      <Chip
-        role="checkbox"
-        label="Received"
-        aria-checked={isReceived}
-        isSelected={isReceived}
-        onPress={() => onChange({ fromId: null, toId: isReceived ? null : user.id })}
-      />
-      {!isReceived && (
-        <FilterChip
-          label="Sent to"
-          options={recipientOptions}
-          value={filters.toId}
-          onChange={(toId) => onChange({ toId })}
-        />
-      )}
-    </ChipRow>
-  );
-}
 
 function NoFeedbackState({ onAdd }) {
   return (

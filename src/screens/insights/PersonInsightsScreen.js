@@ -1,5 +1,6 @@
-import { Button, Screen } from "../../components";
+import { Screen } from "../../components";
 import { useColleague } from "../../features/colleagues";
+import { SendPersonFeedbackButton } from "../../features/feedback";
 import {
   AttendanceSummary,
   InsightsContent,
@@ -12,7 +13,7 @@ import { joinParts } from "../../helpers/format";
 import { ROLES } from "../../helpers/roles";
 
 /** `route.params` is { userId?, period? }. The defaults are the user and this month. */
-export function PersonInsightsScreen({ navigation, route }) {
+export function PersonInsightsScreen({ route }) {
   const user = useCurrentUser();
   const { userId = user.id, period = { unit: "month", offset: 0 } } = route.params ?? {};
   const isOwn = userId === user.id;
@@ -24,16 +25,7 @@ export function PersonInsightsScreen({ navigation, route }) {
     <Screen
       title={isOwn ? "My performance" : (person?.fullName ?? "Performance")}
       subtitle={person && joinParts(ROLES[person.role].label, !person.active && "Deactivated")}
-      footer={
-        !isOwn &&
-        person?.active && (
-          <Button
-            label="Send feedback"
-            icon="chatbubble-ellipses"
-            onPress={() => navigation.navigate("FeedbackForm", { toId: userId })}
-          />
-        )
-      }
+      footer={!isOwn && person?.active && <SendPersonFeedbackButton toId={userId} />}
     >
       <InsightsContent query={query} selection={selection}>
         {(insights) => (

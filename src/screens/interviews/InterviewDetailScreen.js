@@ -3,17 +3,13 @@ import { SendFeedbackButton } from "../../features/feedback";
 import {
   canEditInterview,
   formatInterviewTitle,
+  getFeedbackRecipientId,
   InterviewActions,
   InterviewDetails,
   InterviewTimeCard,
   useInterview,
 } from "../../features/interviews";
 import { useCurrentUser } from "../../features/session";
-
-/** Returns the recruiter, or the support person when the recruiter is `sender`. */
-function getFeedbackRecipientId({ userId, supportUserId }, sender) {
-  return userId === sender.id && supportUserId ? supportUserId : userId;
-}
 
 export function InterviewDetailScreen({ navigation, route }) {
   const { interviewId } = route.params;

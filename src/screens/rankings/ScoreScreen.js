@@ -1,6 +1,7 @@
 import { useState } from "react";
 
-import { Button, Column, EmptyState, PagedList, Screen, SegmentedControl } from "../../components";
+import { Column, EmptyState, PagedList, Screen, SegmentedControl } from "../../components";
+import { SendPersonFeedbackButton } from "../../features/feedback";
 import { ACTIVITY_KINDS, findActivityKind, formatPeriod } from "../../features/periods";
 import { ScoreCard, ScoreRecordCard, useRankings, useScoreRecords } from "../../features/rankings";
 import { useCurrentUser } from "../../features/session";
@@ -33,15 +34,7 @@ export function ScoreScreen({ navigation, route }) {
     <Screen
       title={isOwn ? "Your score" : (row?.fullName ?? "Score")}
       subtitle={joinParts(formatPeriod(period, date), formatTimeZone(timeZone))}
-      footer={
-        !isOwn && (
-          <Button
-            label="Send feedback"
-            icon="chatbubble-ellipses"
-            onPress={() => navigation.navigate("FeedbackForm", { toId: userId })}
-          />
-        )
-      }
+      footer={!isOwn && <SendPersonFeedbackButton toId={userId} />}
     >
       <PagedList
         query={query}

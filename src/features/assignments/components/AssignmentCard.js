@@ -1,4 +1,4 @@
-import { AppText, Avatar, Badge, Card, Column, Divider, IconText, Row } from "../../../components";
+import { Avatar, Badge, Card, CardTitle, Divider, IconText, Row } from "../../../components";
 import { CANDIDATE_STATUSES, formatCandidateSummary } from "../../candidates";
 
 export function AssignmentCard({ assignment, showOwner, onPress }) {
@@ -6,12 +6,7 @@ export function AssignmentCard({ assignment, showOwner, onPress }) {
     <Card onPress={onPress}>
       <Row>
         <Avatar name={assignment.fullName} />
-        <Column gap="none" isFlexible>
-          <AppText variant="strong" numberOfLines={2}>
-            {assignment.fullName}
-          </AppText>
-          <AppText variant="secondary">{formatCandidateSummary(assignment)}</AppText>
-        </Column>
+        <CardTitle title={assignment.fullName} subtitle={formatCandidateSummary(assignment)} />
         <Badge {...CANDIDATE_STATUSES[assignment.status]} />
       </Row>
       <Divider />

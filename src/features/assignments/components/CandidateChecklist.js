@@ -4,9 +4,9 @@ import {
   AppText,
   Badge,
   Card,
+  CheckboxIcon,
   Column,
   EmptyState,
-  Icon,
   NoMatchState,
   PagedList,
   Row,
@@ -29,11 +29,7 @@ function CandidateCheckbox({ candidate, selection }) {
   return (
     <Card role="checkbox" aria-checked={isChecked} onPress={toggleCandidate}>
       <Row>
-        <Icon
-          name={isChecked ? "checkmark-circle" : "ellipse-outline"}
-          size={26}
-          color={isChecked ? "accent" : "muted"}
-        />
+        <CheckboxIcon isChecked={isChecked} />
         <Column gap="none" isFlexible>
           <Row gap="sm">
             <Column isFlexible>

@@ -1,4 +1,4 @@
-import { Chip, ChipRow, FieldFrame } from "../../../components";
+import { Chip, ChipRow, FieldFrame, RemovableChip } from "../../../components";
 import { useCandidate } from "../../candidates";
 
 const MAX_CHIP_COUNT = 20;
@@ -7,15 +7,7 @@ function CandidateChip({ candidate, onRemove }) {
   // A candidate from the route's parameters has only an id.
   const query = useCandidate(candidate.fullName ? undefined : candidate.id);
   const name = candidate.fullName ?? query.data?.fullName ?? "Candidate";
-  return (
-    <Chip
-      isSelected
-      label={name}
-      aria-label={`Remove ${name}`}
-      trailingIcon="close"
-      onPress={onRemove}
-    />
-  );
+  return <RemovableChip label={name} onPress={onRemove} />;
 }
 
 export function SelectedCandidateChips({ selection }) {

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { Badge, Chip, ChipRow, EmptyState, PagedList } from "../../../components";
+import { Badge, CheckableChip, ChipRow, EmptyState, PagedList } from "../../../components";
 import { joinParts } from "../../../helpers/format";
 import { matchesSearch } from "../../../helpers/search";
 import { useTeamDay } from "../hooks/useAttendanceQueries";
@@ -22,11 +22,10 @@ function GroupChips({ members, group, onChange }) {
   return (
     <ChipRow>
       {Object.entries(GROUPS).map(([value, { label, includesDay }]) => (
-        <Chip
+        <CheckableChip
           key={value}
           role="radio"
-          aria-checked={value === group}
-          isSelected={value === group}
+          isChecked={value === group}
           label={`${label} ${members.filter(({ day }) => includesDay(day)).length}`}
           onPress={() => onChange(value)}
         />

@@ -1,4 +1,4 @@
-import { joinParts } from "../../../helpers/format";
+import { formatNumber, joinParts } from "../../../helpers/format";
 import { formatDate, formatDateAs, formatTime } from "../../../helpers/time";
 import { describeTimeZone } from "../../../helpers/timeZones";
 import { LEAVE_TYPES } from "../../leave";
@@ -43,7 +43,7 @@ export function formatDuration(minuteCount) {
 
 export function formatDistance(distanceM) {
   // The largest radius is 1,000 m, so a distance just outside it stays in metres.
-  if (distanceM < 2000) return `${distanceM.toLocaleString("en-US")} m`;
+  if (distanceM < 2000) return `${formatNumber(distanceM)} m`;
   return `${(distanceM / 1000).toLocaleString("en-US", { maximumFractionDigits: 1 })} km`;
 }
 

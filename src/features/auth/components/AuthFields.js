@@ -1,12 +1,12 @@
 import { StyleSheet } from "react-native";
 
 import { PasswordField, TextField } from "../../../components";
-import { EMAIL_RULES } from "../../../helpers/formRules";
+import { createLengthRules, EMAIL_RULES } from "../../../helpers/formRules";
 
 const NEW_PASSWORD_RULES = {
   required: "Choose a password",
   minLength: { value: 8, message: "Use at least 8 characters" },
-  maxLength: { value: 128, message: "Use 128 characters or fewer" },
+  ...createLengthRules(128),
 };
 const ONE_TIME_CODE_RULES = {
   validate: (code) => code.replace(/[\s-]/g, "").length === 8 || "Enter the 8-character code",

@@ -1,8 +1,7 @@
+import { downloadBytes, postFormData } from "../../../api/fileTransfer";
 import { httpClient } from "../../../api/httpClient";
 
 /** @typedef {import("../../../api/schema").components["schemas"]} Schemas */
-
-const FILE_TIMEOUT_MS = 120_000;
 
 /**
  * @param {import("../../../api/schema").operations["candidates_list"]["parameters"]["query"]} params
@@ -38,20 +37,12 @@ export function fetchTimelinePage(candidateId, params) {
 
 /** @returns {Promise<Schemas["Resume"]>} */
 export function uploadResume(candidateId, formDataPart) {
-  const formData = new FormData();
-  formData.append("file", formDataPart);
-  return httpClient.post(`/candidates/${candidateId}/resume`, formData, {
-    headers: { "Content-Type": "multipart/form-data" },
-    timeout: FILE_TIMEOUT_MS,
-  });
+  return postFormData(`/candidates/${candidateId}/resume`, { file: formDataPart });
 }
 
-/** @returns {Promise<ArrayBuffer>} */
+/** @returns {Promise<Uint8Array>} */
 export function downloadResume(candidateId) {
-  return httpClient.get(`/candidates/${candidateId}/resume`, {
-    responseType: "arraybuffer",
-    timeout: FILE_TIMEOUT_MS,
-  });
+  return downloadBytes(`/candidates/${candidateId}/resume`);
 }
 
 export function deleteResume(candidateId) {

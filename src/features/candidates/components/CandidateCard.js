@@ -1,13 +1,4 @@
-import {
-  AppText,
-  Avatar,
-  Card,
-  Column,
-  Divider,
-  IconText,
-  Row,
-  TagList,
-} from "../../../components";
+import { Avatar, Card, CardTitle, Divider, IconText, Row, TagList } from "../../../components";
 import { formatRate, joinParts } from "../../../helpers/format";
 import { RecordStatusBadge } from "../../sync";
 import {
@@ -24,14 +15,13 @@ export function CandidateCard({ candidate, onPress }) {
     <Card onPress={onPress}>
       <Row>
         <Avatar name={candidate.fullName} />
-        <Column gap="none" isFlexible>
-          <AppText variant="strong" numberOfLines={2}>
-            {candidate.fullName}
-          </AppText>
-          <AppText variant="secondary">
-            {joinParts(formatExperience(candidate.experienceYears), VISA_LABELS[candidate.visa])}
-          </AppText>
-        </Column>
+        <CardTitle
+          title={candidate.fullName}
+          subtitle={joinParts(
+            formatExperience(candidate.experienceYears),
+            VISA_LABELS[candidate.visa],
+          )}
+        />
         <RecordStatusBadge record={candidate} status={describeCandidateStatus(candidate)} />
       </Row>
       <TagList tags={candidate.skills} maxCount={3} />

@@ -1,4 +1,4 @@
-import { AppText, Card, DetailRow, RowGroup, SectionHeader } from "../../../components";
+import { NotesSection, renderDetailRows, RowGroup } from "../../../components";
 import { formatCount } from "../../../helpers/format";
 import { formatFullDate } from "../../../helpers/time";
 import { useColleague } from "../../colleagues";
@@ -21,21 +21,8 @@ export function CandidateDetails({ candidate }) {
   };
   return (
     <>
-      <RowGroup>
-        {Object.entries(valuesByLabel)
-          .filter(([, value]) => value)
-          .map(([label, value]) => (
-            <DetailRow key={label} label={label} value={value} />
-          ))}
-      </RowGroup>
-      {Boolean(candidate.notes) && (
-        <>
-          <SectionHeader title="Notes" />
-          <Card>
-            <AppText selectable>{candidate.notes}</AppText>
-          </Card>
-        </>
-      )}
+      <RowGroup>{renderDetailRows(valuesByLabel)}</RowGroup>
+      <NotesSection notes={candidate.notes} />
     </>
   );
 }

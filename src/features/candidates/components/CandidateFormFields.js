@@ -11,6 +11,7 @@ import {
 import { createOptions } from "../../../helpers/format";
 import {
   createDecimalRules,
+  createLengthRules,
   createRequiredTextRules,
   EMAIL_RULES,
   LONG_TEXT_RULES,
@@ -29,7 +30,7 @@ const EXPERIENCE_RULES = createDecimalRules({
   message: "Enter 0 to 50 years",
   isRequired: true,
 });
-const PHONE_RULES = { maxLength: { value: 40, message: "Use 40 characters or fewer" } };
+const PHONE_RULES = createLengthRules(40);
 
 function ProfileFields() {
   return (

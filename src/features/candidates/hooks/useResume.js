@@ -1,8 +1,8 @@
+import { MAX_UPLOAD_BYTES } from "../../../api/fileTransfer";
 import { useOnlineMutation } from "../../../api/useOnlineMutation";
 import { useServices } from "../../../services";
 import { deleteResume, downloadResume, uploadResume } from "../api/candidateApi";
 
-const MAX_RESUME_SIZE_BYTES = 10 * 1024 * 1024;
 const RESUME_MIME_TYPES = [
   "application/pdf",
   "application/msword",
@@ -16,7 +16,7 @@ export function useAttachResume(candidate) {
     async mutationFn() {
       const document = await files.pickDocument(RESUME_MIME_TYPES);
       if (!document) return null;
-      if (document.size > MAX_RESUME_SIZE_BYTES) throw new Error("A résumé can be up to 10 MB.");
+      if (document.size > MAX_UPLOAD_BYTES) throw new Error("A résumé can be up to 10 MB.");
       return uploadResume(candidate.id, document.formDataPart);
     },
     topics: ["candidates"],
@@ -29,7 +29,7 @@ export function useOpenResume(candidate) {
   return useOnlineMutation({
     async mutationFn() {
       const { name, mimeType } = candidate.resume;
-      const bytes = new Uint8Array(await downloadResume(candidate.id));
+      const bytes = await downloadResume(candidate.id);
       await files.shareFile({ name, mimeType, bytes });
     },
     topics: [],

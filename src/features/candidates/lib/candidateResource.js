@@ -1,16 +1,15 @@
+import { matchesFieldFilters } from "../../../helpers/recordFilters";
 import { matchesSearch } from "../../../helpers/search";
 import { fetchCandidate, fetchCandidatePage } from "../api/candidateApi";
 
 function matchesFilters(candidate, filters) {
   // Only the server evaluates these filters.
   if (filters.isIdle || filters.visaExpiresSoon) return false;
-  const { search = "", status, visa, skill, ownerId } = filters;
+  const { search = "", skill } = filters;
   const { fullName, jobTitle, location, skills } = candidate;
   return (
     matchesSearch([fullName, jobTitle, location, ...skills], search) &&
-    (!status || [status].flat().includes(candidate.status)) &&
-    (!visa || visa === candidate.visa) &&
-    (!ownerId || ownerId === candidate.ownerId) &&
+    matchesFieldFilters(candidate, filters, ["status", "visa", "ownerId"]) &&
     (!skill || skills.some((tag) => tag.toLowerCase() === skill.toLowerCase()))
   );
 }

@@ -11,7 +11,7 @@ import {
   TagField,
   TextField,
 } from "../../../components";
-import { createIntegerRules } from "../../../helpers/integerRules";
+import { createIntegerRules } from "../../../helpers/formRules";
 import { RECRUITER_ROLES, ROLES } from "../../../helpers/roles";
 import { WEEKDAY_NAMES } from "../../../helpers/time";
 import { CompanyProfileFields } from "./CompanyProfileFields";

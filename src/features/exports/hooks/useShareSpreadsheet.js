@@ -1,7 +1,7 @@
+import { downloadBytes } from "../../../api/fileTransfer";
 import { useOnlineMutation } from "../../../api/useOnlineMutation";
 import { useToast } from "../../../components";
 import { useServices } from "../../../services";
-import { downloadSpreadsheet } from "../api/exportApi";
 
 export const XLSX_MIME_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
@@ -11,7 +11,7 @@ export function useShareSpreadsheet() {
   const toast = useToast();
   const mutation = useOnlineMutation({
     async mutationFn({ url, params, fileName }) {
-      const bytes = await downloadSpreadsheet(url, params);
+      const bytes = await downloadBytes(url, params);
       await files.shareFile({ name: fileName, mimeType: XLSX_MIME_TYPE, bytes });
     },
     topics: [],

@@ -1,16 +1,11 @@
-import { addDays, addMonths, formatDateAs, getMonthStart } from "../../../helpers/time";
+import { addDays, addMonths, formatDateAs, getMonthRange } from "../../../helpers/time";
 
 const ATTENDANCE_MONTH_COUNT = 12;
 
 function listDateRanges(today) {
-  const monthStart = getMonthStart(today);
-  const buildMonthFilters = (dateFrom) => ({
-    dateFrom,
-    dateTo: addDays(addMonths(dateFrom, 1), -1),
-  });
   return [
-    { label: "This month", filters: buildMonthFilters(monthStart) },
-    { label: "Last month", filters: buildMonthFilters(addMonths(monthStart, -1)) },
+    { label: "This month", filters: getMonthRange(today) },
+    { label: "Last month", filters: getMonthRange(addMonths(today, -1)) },
     { label: "Last 90 days", filters: { dateFrom: addDays(today, -89), dateTo: today } },
     { label: "All time", filters: {} },
   ];

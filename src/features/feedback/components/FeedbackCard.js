@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { AppText, Avatar, Card, Column, Divider, IconText, Row } from "../../../components";
+import { AppText, Avatar, Card, CardTitle, Divider, IconText, Row } from "../../../components";
 import { formatAge, formatDateTime } from "../../../helpers/time";
 import { useCurrentUser } from "../../session";
 import { TARGET_TYPES } from "../lib/feedbackTargets";
@@ -13,12 +13,10 @@ function FeedbackParties({ feedback, children }) {
   return (
     <Row>
       <Avatar name={isReceived ? feedback.fromName : feedback.toName} />
-      <Column gap="none" isFlexible>
-        <AppText variant="strong" numberOfLines={2}>
-          {isReceived ? feedback.fromName : `To ${feedback.toName}`}
-        </AppText>
-        <AppText variant="secondary">{isReceived ? "To you" : `From ${senderName}`}</AppText>
-      </Column>
+      <CardTitle
+        title={isReceived ? feedback.fromName : `To ${feedback.toName}`}
+        subtitle={isReceived ? "To you" : `From ${senderName}`}
+      />
       {children}
     </Row>
   );

@@ -19,3 +19,15 @@ export function SendFeedbackButton({ toId, targetType, targetId, targetLabel }) 
     />
   );
 }
+
+/** The footer action of an admin's screen about the user `toId`. */
+export function SendPersonFeedbackButton({ toId }) {
+  const navigation = useNavigation();
+  return (
+    <Button
+      label="Send feedback"
+      icon="chatbubble-ellipses"
+      onPress={() => navigation.navigate("FeedbackForm", { toId })}
+    />
+  );
+}

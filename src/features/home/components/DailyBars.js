@@ -2,12 +2,11 @@ import { StyleSheet, View } from "react-native";
 
 import { lightTheme } from "../../../assets/theme";
 import { AppText, Column, Row } from "../../../components";
-import { formatDateAs, getWeekday } from "../../../helpers/time";
+import { DEFAULT_WORKING_DAYS, formatDateAs, getWeekday } from "../../../helpers/time";
 import { useCurrentUser } from "../../session";
 
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 40;
-const DEFAULT_WORKING_DAYS = [1, 2, 3, 4, 5];
 
 /** One bar for each working day, and for any other day that is today or has a count. */
 export function DailyBars({ buckets, today }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "../../../assets/theme";
-import { Icon, ListRow } from "../../../components";
+import { CheckboxIcon, ListRow } from "../../../components";
 import { formatCandidateSummary } from "../../candidates";
 
 /** `children` are the controls at the end of the row. */
@@ -13,13 +13,7 @@ export function HotlistRow({ candidate, isSelected, onToggle, children }) {
         role="checkbox"
         aria-checked={isSelected}
         aria-label={candidate.fullName}
-        leading={
-          <Icon
-            name={isSelected ? "checkmark-circle" : "ellipse-outline"}
-            size={26}
-            color={isSelected ? "accent" : "muted"}
-          />
-        }
+        leading={<CheckboxIcon isChecked={isSelected} />}
         title={candidate.fullName}
         subtitle={formatCandidateSummary(candidate)}
         trailing={false}

@@ -1,3 +1,4 @@
+import { postFormData } from "../../../api/fileTransfer";
 import { httpClient } from "../../../api/httpClient";
 
 const UPLOAD_TIMEOUT_MS = 180_000;
@@ -13,14 +14,7 @@ export function fetchImport(importId) {
 }
 
 export function createImport(kind, file) {
-  const body = new FormData();
-  body.append("kind", kind);
-  body.append("file", file.formDataPart);
-  return httpClient.post("/imports", body, {
-    // Without this header, axios labels React Native's FormData as URL-encoded.
-    headers: { "Content-Type": "multipart/form-data" },
-    timeout: UPLOAD_TIMEOUT_MS,
-  });
+  return postFormData("/imports", { kind, file: file.formDataPart }, UPLOAD_TIMEOUT_MS);
 }
 
 export function updateImport(importId, options) {

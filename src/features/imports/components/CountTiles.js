@@ -1,4 +1,5 @@
 import { Row, StatTile } from "../../../components";
+import { formatNumber } from "../../../helpers/format";
 
 export function CountTiles({ job }) {
   return (
@@ -6,19 +7,19 @@ export function CountTiles({ job }) {
       <StatTile
         icon="checkmark-circle"
         tone="success"
-        value={job.validRowCount.toLocaleString("en-US")}
+        value={formatNumber(job.validRowCount)}
         label={job.committedAt ? "Imported" : "Ready"}
       />
       <StatTile
         icon="copy"
         tone="accent"
-        value={job.duplicateRowCount.toLocaleString("en-US")}
+        value={formatNumber(job.duplicateRowCount)}
         label="Already here"
       />
       <StatTile
         icon="alert-circle"
         tone={job.errorRowCount > 0 ? "danger" : "neutral"}
-        value={job.errorRowCount.toLocaleString("en-US")}
+        value={formatNumber(job.errorRowCount)}
         label="Need a fix"
       />
     </Row>

@@ -1,4 +1,4 @@
-import { AppText, Card, Chip, Row } from "../../../components";
+import { AppText, Card, CheckableChip, Row } from "../../../components";
 
 const DATE_ORDER_LABELS = { month_first: "Month first", day_first: "Day first" };
 
@@ -16,11 +16,10 @@ export function DateOrderCard({ job, isBusy, onChange }) {
       )}
       <Row role="radiogroup" aria-label="Date order" gap="sm" canWrap>
         {Object.entries(DATE_ORDER_LABELS).map(([dateOrder, label]) => (
-          <Chip
+          <CheckableChip
             key={dateOrder}
             role="radio"
-            aria-checked={dateOrder === job.dateOrder}
-            isSelected={dateOrder === job.dateOrder}
+            isChecked={dateOrder === job.dateOrder}
             label={label}
             disabled={isBusy}
             onPress={() => onChange({ dateOrder })}

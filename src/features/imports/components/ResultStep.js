@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { Button, Notice, Row, ScrollContent, StatTile, useConfirmation } from "../../../components";
+import { formatNumber } from "../../../helpers/format";
 import { formatDateTime } from "../../../helpers/time";
 import { useImportActions } from "../hooks/useImportWrites";
 import { formatRecordCount, IMPORT_KINDS } from "../lib/importLabels";
@@ -23,13 +24,13 @@ function UndoneSummary({ job }) {
         <StatTile
           icon="trash"
           tone="danger"
-          value={job.removedRowCount.toLocaleString("en-US")}
+          value={formatNumber(job.removedRowCount)}
           label="Removed"
         />
         <StatTile
           icon="shield-checkmark"
           tone="success"
-          value={keptCount.toLocaleString("en-US")}
+          value={formatNumber(keptCount)}
           label="Kept: edited or used"
         />
       </Row>

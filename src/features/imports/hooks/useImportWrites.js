@@ -1,6 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 
 import { ApiError } from "../../../api/ApiError";
+import { MAX_UPLOAD_BYTES } from "../../../api/fileTransfer";
 import { useOnlineMutation } from "../../../api/useOnlineMutation";
 import { useToast } from "../../../components";
 import { useServices } from "../../../services";
@@ -15,8 +16,6 @@ import {
 import { getImportKey } from "./useImportQueries";
 
 const OFFLINE_MESSAGE = "Importing needs a connection";
-// Repeats the server's limit, so that an oversized file is refused before it is uploaded.
-const MAX_FILE_BYTES = 10 * 1024 * 1024;
 // On Android a file has the type that the app that saved it chose. The server checks the extension.
 const SPREADSHEET_MIME_TYPES = [
   XLSX_MIME_TYPE,
@@ -36,7 +35,7 @@ export function useUploadImport(kind) {
     async mutationFn() {
       const file = await files.pickDocument(SPREADSHEET_MIME_TYPES);
       if (!file) return null;
-      if (file.size > MAX_FILE_BYTES) {
+      if (file.size > MAX_UPLOAD_BYTES) {
         const detail = "This file is larger than 10 MB. Split it into smaller ones.";
         throw new ApiError(undefined, { code: "limit_exceeded", detail });
       }

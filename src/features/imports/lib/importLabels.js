@@ -1,4 +1,4 @@
-import { formatCount, joinParts } from "../../../helpers/format";
+import { formatCount, formatNumber, joinParts } from "../../../helpers/format";
 
 export const IMPORT_KINDS = {
   candidates: {
@@ -63,7 +63,7 @@ export function formatRecordCount(job, count) {
 /** "Rows 4, 9 and 12 more". */
 export function formatRowNumbers({ rowNumbers, rowCount }) {
   const unlistedCount = rowCount - rowNumbers.length;
-  const suffix = unlistedCount > 0 ? ` and ${unlistedCount.toLocaleString("en-US")} more` : "";
+  const suffix = unlistedCount > 0 ? ` and ${formatNumber(unlistedCount)} more` : "";
   return `${rowCount === 1 ? "Row" : "Rows"} ${rowNumbers.join(", ")}${suffix}`;
 }
 
@@ -78,9 +78,8 @@ export function formatOutcome(job) {
     default:
       return joinParts(
         `${formatRecordCount(job, job.validRowCount)} ${job.committedAt ? "added" : "ready"}`,
-        job.duplicateRowCount > 0 &&
-          `${job.duplicateRowCount.toLocaleString("en-US")} already here`,
-        job.errorRowCount > 0 && `${job.errorRowCount.toLocaleString("en-US")} to fix`,
+        job.duplicateRowCount > 0 && `${formatNumber(job.duplicateRowCount)} already here`,
+        job.errorRowCount > 0 && `${formatNumber(job.errorRowCount)} to fix`,
       );
   }
 }

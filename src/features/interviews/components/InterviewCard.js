@@ -1,4 +1,13 @@
-import { AppText, Avatar, Card, Column, Divider, IconText, Row } from "../../../components";
+import {
+  AppText,
+  Avatar,
+  Card,
+  CardTitle,
+  Column,
+  Divider,
+  IconText,
+  Row,
+} from "../../../components";
 import { useNow } from "../../../helpers/useNow";
 import { useColleague } from "../../colleagues";
 import { useCurrentUser } from "../../session";
@@ -48,14 +57,11 @@ export function InterviewCard({ interview, onPress, showDate = true, showCandida
       {showCandidate ? (
         <Row>
           <Avatar name={interview.candidateName} />
-          <Column gap="none" isFlexible>
-            <AppText variant="strong" numberOfLines={2}>
-              {interview.candidateName}
-            </AppText>
-            <AppText variant="secondary" numberOfLines={2}>
-              {formatClientAndVendor(interview)}
-            </AppText>
-          </Column>
+          <CardTitle
+            title={interview.candidateName}
+            subtitle={formatClientAndVendor(interview)}
+            subtitleLineCount={2}
+          />
         </Row>
       ) : (
         <AppText numberOfLines={2}>{formatClientAndVendor(interview)}</AppText>

@@ -11,6 +11,7 @@ import {
 } from "../../../components";
 import { createOptions, joinParts } from "../../../helpers/format";
 import {
+  createLengthRules,
   createRequiredTextRules,
   LONG_TEXT_RULES,
   OPTIONAL_TEXT_RULES,
@@ -22,7 +23,7 @@ import { INTERVIEW_MODES, INTERVIEW_ROUNDS } from "../lib/interviewLabels";
 import { InterviewTimeFields } from "./InterviewTimeFields";
 
 const MEETING_URL_RULES = {
-  maxLength: { value: 2000, message: "Use 2000 characters or fewer" },
+  ...createLengthRules(2000),
   pattern: {
     value: /^\s*(https:\/\/([a-z\d-]+\.)+[a-z]{2,}([:/?#]\S*)?\s*)?$/i,
     message: "Enter a link that starts with https://",

@@ -1,5 +1,5 @@
 import { getServerNow } from "../../../api/serverClock";
-import { getDateString } from "../../../helpers/time";
+import { isInDateRange, matchesFieldFilters } from "../../../helpers/recordFilters";
 import { fetchInterview, fetchInterviewPage } from "../api/interviewApi";
 import { canEditInterview, isParticipant } from "./interviewAccess";
 import { formatInterviewTitle } from "./interviewLabels";
@@ -9,17 +9,13 @@ const EQUALITY_FILTER_NAMES = ["candidateId", "submissionId", "round", "outcome"
 const UNCOUNTED_OUTCOMES = ["cancelled", "rescheduled"];
 
 function matchesFilters(interview, filters, user) {
-  const { period, userId, dateFrom, dateTo, needsOutcome, isCounted } = filters;
+  const { period, userId, needsOutcome, isCounted } = filters;
   const now = getServerNow();
-  const getCompanyDate = () => getDateString(interview.startsAt, user.company.timeZone);
   return (
-    EQUALITY_FILTER_NAMES.every(
-      (name) => !filters[name] || [filters[name]].flat().includes(interview[name]),
-    ) &&
+    matchesFieldFilters(interview, filters, EQUALITY_FILTER_NAMES) &&
     (!period || period === (hasStarted(interview, now) ? "past" : "upcoming")) &&
     (!userId || isParticipant(interview, userId)) &&
-    (!dateFrom || getCompanyDate() >= dateFrom) &&
-    (!dateTo || getCompanyDate() <= dateTo) &&
+    isInDateRange(interview.startsAt, filters, user.company.timeZone) &&
     (!isCounted || !UNCOUNTED_OUTCOMES.includes(interview.outcome)) &&
     (!needsOutcome ||
       (getInterviewPhase(interview, now) === "ended" && canEditInterview(interview, user)))

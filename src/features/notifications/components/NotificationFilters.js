@@ -1,4 +1,4 @@
-import { Chip, ChipRow, FilterChip } from "../../../components";
+import { CheckableChip, ChipRow, FilterChip } from "../../../components";
 import { createOptions } from "../../../helpers/format";
 import { NOTIFICATION_KINDS } from "../lib/notificationLabels";
 
@@ -6,18 +6,16 @@ export function NotificationFilters({ filters, onChange }) {
   const isUnread = Boolean(filters.isUnread);
   return (
     <ChipRow>
-      <Chip
+      <CheckableChip
         role="radio"
         label="All"
-        aria-checked={!isUnread}
-        isSelected={!isUnread}
+        isChecked={!isUnread}
         onPress={() => onChange({ isUnread: false })}
       />
-      <Chip
+      <CheckableChip
         role="radio"
         label="Unread"
-        aria-checked={isUnread}
-        isSelected={isUnread}
+        isChecked={isUnread}
         onPress={() => onChange({ isUnread: true })}
       />
       <FilterChip

@@ -1,4 +1,4 @@
-import { AppText, Card, Column, Divider, Icon, IconText, IconTile, Row } from "../../../components";
+import { Card, CardTitle, Divider, Icon, IconText, IconTile, Row } from "../../../components";
 import { formatCount, joinParts } from "../../../helpers/format";
 import { formatWallTime } from "../../../helpers/time";
 import { formatTimeZone } from "../../../helpers/timeZones";
@@ -9,17 +9,13 @@ export function OfficeCard({ office, onPress }) {
     <Card onPress={onPress}>
       <Row>
         <IconTile icon="business" tone="accent" />
-        <Column gap="none" isFlexible>
-          <AppText variant="strong" numberOfLines={2}>
-            {office.name}
-          </AppText>
-          <AppText variant="secondary">
-            {joinParts(
-              formatCount(office.userCount, "person", "people"),
-              formatTimeZone(office.timeZone),
-            )}
-          </AppText>
-        </Column>
+        <CardTitle
+          title={office.name}
+          subtitle={joinParts(
+            formatCount(office.userCount, "person", "people"),
+            formatTimeZone(office.timeZone),
+          )}
+        />
         <Icon name="chevron-forward" size={18} color="muted" />
       </Row>
       <Divider />

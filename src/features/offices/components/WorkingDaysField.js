@@ -1,6 +1,6 @@
 import { useController } from "react-hook-form";
 
-import { Chip, FieldFrame, Row } from "../../../components";
+import { CheckableChip, FieldFrame, Row } from "../../../components";
 import { WEEKDAY_NAMES } from "../../../helpers/time";
 
 const RULES = { validate: (weekdays) => weekdays.length > 0 || "Choose at least one day" };
@@ -18,12 +18,11 @@ export function WorkingDaysField() {
     <FieldFrame ref={ref} label="Working days" error={fieldState.error}>
       <Row role="group" aria-label="Working days" gap="xs" canWrap>
         {WEEKDAY_NAMES.map((name, weekday) => (
-          <Chip
+          <CheckableChip
             key={name}
             role="checkbox"
             aria-label={name}
-            aria-checked={weekdays.includes(weekday)}
-            isSelected={weekdays.includes(weekday)}
+            isChecked={weekdays.includes(weekday)}
             label={name.slice(0, 2)}
             onPress={() => toggleWeekday(weekday)}
           />

@@ -1,4 +1,5 @@
 import { parseDecimal } from "../../../helpers/formRules";
+import { DEFAULT_WORKING_DAYS } from "../../../helpers/time";
 
 const COORDINATE_PATTERN = /^[-+]?\d+([.,]\d+)?$/;
 const COORDINATE_PAIR_PATTERN = /^\(?(-?\d+\.\d+)\s*,\s*(-?\d+\.\d+)\)?$/;
@@ -33,7 +34,7 @@ export function getOfficeFormValues(office) {
     timeZone: office.timeZone,
     lateThresholdTime: office.lateThresholdTime?.slice(0, 5) ?? "10:00",
     workdayEndTime: office.workdayEndTime?.slice(0, 5) ?? "23:59",
-    workingDays: office.workingDays ?? [1, 2, 3, 4, 5],
+    workingDays: office.workingDays ?? DEFAULT_WORKING_DAYS,
     holidays: office.holidays ?? [],
   };
 }

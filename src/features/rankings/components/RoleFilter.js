@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../assets/theme";
-import { Chip, ChipRow } from "../../../components";
+import { CheckableChip, ChipRow } from "../../../components";
 import { RECRUITER_ROLES, ROLES } from "../../../helpers/roles";
 
 const OPTIONS = [
@@ -14,12 +14,11 @@ export function RoleFilter({ role, onChange }) {
     <View role="radiogroup" aria-label="Role" style={styles.group}>
       <ChipRow>
         {OPTIONS.map(({ value, label }) => (
-          <Chip
+          <CheckableChip
             key={label}
             role="radio"
-            aria-checked={value === role}
             label={label}
-            isSelected={value === role}
+            isChecked={value === role}
             onPress={() => onChange(value)}
           />
         ))}

@@ -1,4 +1,4 @@
-import { AppText, Badge, Card, Column, IconTile, Row } from "../../../components";
+import { AppText, Badge, Card, CardTitle, Column, IconTile, Row } from "../../../components";
 import { formatDate, formatTime, getDateString } from "../../../helpers/time";
 import { useCurrentUser } from "../../session";
 
@@ -10,14 +10,7 @@ export function ScoreRecordCard({ record, activity, onPress }) {
     <Card onPress={onPress}>
       <Row>
         <IconTile icon={activity.icon} tone={activity.tone} />
-        <Column gap="none" isFlexible>
-          <AppText variant="strong" numberOfLines={2}>
-            {record.candidateName}
-          </AppText>
-          <AppText variant="secondary" numberOfLines={2}>
-            {record.client}
-          </AppText>
-        </Column>
+        <CardTitle title={record.candidateName} subtitle={record.client} subtitleLineCount={2} />
         <Column gap="none">
           <AppText variant="strong" color="success" align="right">
             +{pointWeights[activity.kind]}

@@ -1,21 +1,13 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
 
-import { Chip, FieldFrame, OptionPicker, Row } from "../../../components";
+import { Chip, FieldFrame, OptionPicker, RemovableChip, Row } from "../../../components";
 import { RECRUITER_ROLES } from "../../../helpers/roles";
 import { useColleague, useColleagueOptions } from "../../colleagues";
 
 function AssigneeChip({ userId, onRemove }) {
   const fullName = useColleague(userId)?.fullName ?? "Recruiter";
-  return (
-    <Chip
-      isSelected
-      label={fullName}
-      aria-label={`Remove ${fullName}`}
-      trailingIcon="close"
-      onPress={onRemove}
-    />
-  );
+  return <RemovableChip label={fullName} onPress={onRemove} />;
 }
 
 export function AssigneesField() {

@@ -1,4 +1,4 @@
-import { AppText, Card, DetailRow, RowGroup, SectionHeader } from "../../../components";
+import { DetailRow, NotesSection, RowGroup } from "../../../components";
 import { formatDate, getDateString } from "../../../helpers/time";
 import { useColleague, useColleagues } from "../../colleagues";
 
@@ -20,14 +20,7 @@ export function RequirementDetails({ requirement }) {
         {creator && <DetailRow label="Added by" value={creator.fullName} />}
         <DetailRow label="Added on" value={formatDate(getDateString(requirement.createdAt))} />
       </RowGroup>
-      {Boolean(requirement.notes) && (
-        <>
-          <SectionHeader title="Notes" />
-          <Card>
-            <AppText selectable>{requirement.notes}</AppText>
-          </Card>
-        </>
-      )}
+      <NotesSection notes={requirement.notes} />
     </>
   );
 }

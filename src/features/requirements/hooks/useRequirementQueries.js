@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 
-import { usePagedQuery } from "../../../api/usePagedQuery";
+import { findListedRow, usePagedQuery } from "../../../api/usePagedQuery";
 import { useCurrentUser } from "../../session";
 import {
   fetchCandidateMatches,
@@ -9,14 +9,6 @@ import {
 } from "../api/requirementApi";
 
 const LIST_KEY = ["requirements", "list"];
-
-function findListedRequirement(queryClient, requirementId) {
-  return queryClient
-    .getQueriesData({ queryKey: LIST_KEY })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.results)
-    .find(({ id }) => id === requirementId);
-}
 
 export function useRequirementList(filters) {
   const enabled = useCurrentUser().role !== "support";
@@ -33,7 +25,7 @@ export function useRequirement(requirementId) {
   return useQuery({
     queryKey: ["requirements", "detail", requirementId],
     queryFn: () => fetchRequirement(requirementId),
-    initialData: () => findListedRequirement(queryClient, requirementId),
+    initialData: () => findListedRow(queryClient, LIST_KEY, requirementId),
     initialDataUpdatedAt: 0,
     enabled: Boolean(requirementId),
   });

@@ -1,4 +1,14 @@
-import { AppText, Avatar, Badge, Card, Column, Divider, IconTile, Row } from "../../../components";
+import {
+  AppText,
+  Avatar,
+  Badge,
+  Card,
+  CardTitle,
+  Column,
+  Divider,
+  IconTile,
+  Row,
+} from "../../../components";
 import { ROLES } from "../../../helpers/roles";
 import { formatDate, getDateString } from "../../../helpers/time";
 
@@ -34,12 +44,7 @@ export function RequestCard({ request, kind, tab, actions, children }) {
     <Card>
       <Row>
         {leading}
-        <Column gap="none" isFlexible>
-          <AppText variant="strong" numberOfLines={2}>
-            {title}
-          </AppText>
-          <AppText variant="secondary">{subtitle}</AppText>
-        </Column>
+        <CardTitle title={title} subtitle={subtitle} />
         <Badge label={badge.label} tone={badge.tone} />
       </Row>
       {children}

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { DetailRow, ListRow, RowGroup, SectionHeader } from "../../../components";
+import { ListRow, renderDetailRows, RowGroup, SectionHeader } from "../../../components";
 import { formatRate } from "../../../helpers/format";
 import { formatDate, formatDateTime, getDateString } from "../../../helpers/time";
 import { describeTimeZone } from "../../../helpers/timeZones";
@@ -25,11 +25,7 @@ export function SubmissionDetails({ submission }) {
     <>
       <SectionHeader title="Details" />
       <RowGroup>
-        {Object.entries(valuesByLabel)
-          .filter(([, value]) => value)
-          .map(([label, value]) => (
-            <DetailRow key={label} label={label} value={value} />
-          ))}
+        {renderDetailRows(valuesByLabel)}
         {requirementId && (
           <ListRow
             title="Open the requirement"

@@ -1,10 +1,9 @@
 import { useState } from "react";
 
 import {
-  ActiveFilterChip,
-  Chip,
   ListRow,
   ModalScreen,
+  PickerFilterChip,
   RowGroup,
   ScrollContent,
   SearchField,
@@ -48,20 +47,13 @@ function VendorPicker({ onSelect, onClose }) {
 }
 
 export function VendorFilterChip({ value, onChange }) {
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
-
-  function selectVendor(vendor) {
-    setIsPickerVisible(false);
-    onChange(vendor);
-  }
-
-  if (value) return <ActiveFilterChip label={value} onClear={() => onChange(undefined)} />;
   return (
-    <>
-      <Chip label="Vendor" trailingIcon="chevron-down" onPress={() => setIsPickerVisible(true)} />
-      {isPickerVisible && (
-        <VendorPicker onSelect={selectVendor} onClose={() => setIsPickerVisible(false)} />
-      )}
-    </>
+    <PickerFilterChip
+      label="Vendor"
+      value={value}
+      valueLabel={value}
+      onChange={onChange}
+      renderPicker={(pickerProps) => <VendorPicker {...pickerProps} />}
+    />
   );
 }

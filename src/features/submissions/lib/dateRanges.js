@@ -3,20 +3,19 @@ import {
   addMonths,
   formatDate,
   formatDateRange,
-  getMonthStart,
+  getMonthRange,
   getWeekStart,
 } from "../../../helpers/time";
 
 /** Returns the named, inclusive ranges around `today`. */
 export function listDatePresets(today, weekStartsOn) {
   const weekStart = getWeekStart(today, weekStartsOn);
-  const monthStart = getMonthStart(today);
   return [
     { label: "Today", dateFrom: today, dateTo: today },
     { label: "This week", dateFrom: weekStart, dateTo: addDays(weekStart, 6) },
     { label: "Last week", dateFrom: addDays(weekStart, -7), dateTo: addDays(weekStart, -1) },
-    { label: "This month", dateFrom: monthStart, dateTo: addDays(addMonths(monthStart, 1), -1) },
-    { label: "Last month", dateFrom: addMonths(monthStart, -1), dateTo: addDays(monthStart, -1) },
+    { label: "This month", ...getMonthRange(today) },
+    { label: "Last month", ...getMonthRange(addMonths(today, -1)) },
   ];
 }
 

@@ -1,5 +1,5 @@
 import { joinParts } from "../../../helpers/format";
-import { getDateString } from "../../../helpers/time";
+import { isInDateRange, matchesFieldFilters } from "../../../helpers/recordFilters";
 import { fetchSubmission, fetchSubmissionPage } from "../api/submissionApi";
 
 const EQUALITY_FILTER_NAMES = ["candidateId", "requirementId", "userId", "status"];
@@ -12,23 +12,15 @@ function isSameName(name, filterName) {
   return !filterName || name.toLowerCase() === filterName.toLowerCase();
 }
 
-function isInDateRange({ submittedAt }, { dateFrom, dateTo }, timeZone) {
-  if (!dateFrom && !dateTo) return true;
-  const date = getDateString(submittedAt, timeZone);
-  return (!dateFrom || date >= dateFrom) && (!dateTo || date <= dateTo);
-}
-
 function matchesFilters(submission, filters, user) {
   // Only the server evaluates this filter.
   if (filters.isQuiet) return false;
   return (
-    EQUALITY_FILTER_NAMES.every(
-      (name) => !filters[name] || [filters[name]].flat().includes(submission[name]),
-    ) &&
+    matchesFieldFilters(submission, filters, EQUALITY_FILTER_NAMES) &&
     includesText(submission.vendorName, filters.vendor) &&
     isSameName(submission.vendorName, filters.vendorName) &&
     isSameName(submission.client, filters.client) &&
-    isInDateRange(submission, filters, user.company.timeZone)
+    isInDateRange(submission.submittedAt, filters, user.company.timeZone)
   );
 }
 

@@ -1,6 +1,7 @@
 import { focusManager, noop, onlineManager, timeoutManager } from "@tanstack/react-query";
 
 import { ApiError } from "../../../api/ApiError";
+import { applyJitter } from "../../../helpers/jitter";
 import { iterateSendableWrites } from "./queuedWrites";
 
 const MIN_RETRY_DELAY_MS = 1000;
@@ -95,8 +96,7 @@ export function createWriteQueue({
   function scheduleRetry(error) {
     if (isStopped) return;
     retryReason = error.message;
-    // Jitter spreads the retries of all devices after an outage.
-    retryTimer = timeoutManager.setTimeout(sendWrites, retryDelayMs * (0.5 + Math.random() / 2));
+    retryTimer = timeoutManager.setTimeout(sendWrites, applyJitter(retryDelayMs));
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 

@@ -1,4 +1,4 @@
-import { AppText, Avatar, Badge, Card, Column, Divider, IconText, Row } from "../../../components";
+import { Avatar, Badge, Card, CardTitle, Divider, IconText, Row } from "../../../components";
 import { ROLES } from "../../../helpers/roles";
 import { useCurrentUser } from "../../session";
 
@@ -20,14 +20,11 @@ export function UserCard({ user, onPress }) {
     <Card onPress={onPress}>
       <Row>
         <Avatar name={user.fullName} />
-        <Column gap="none" isFlexible>
-          <AppText variant="strong" numberOfLines={2}>
-            {isCurrentUser ? `${user.fullName} (you)` : user.fullName}
-          </AppText>
-          <AppText variant="secondary" numberOfLines={1}>
-            {user.email}
-          </AppText>
-        </Column>
+        <CardTitle
+          title={isCurrentUser ? `${user.fullName} (you)` : user.fullName}
+          subtitle={user.email}
+          subtitleLineCount={1}
+        />
         {statusBadge && <Badge {...statusBadge} />}
       </Row>
       <Divider />

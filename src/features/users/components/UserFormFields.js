@@ -2,8 +2,7 @@ import { useWatch } from "react-hook-form";
 
 import { SelectField, TextField } from "../../../components";
 import { createOptions } from "../../../helpers/format";
-import { createRequiredTextRules } from "../../../helpers/formRules";
-import { createIntegerRules } from "../../../helpers/integerRules";
+import { createIntegerRules, createRequiredTextRules } from "../../../helpers/formRules";
 import { RECRUITER_ROLES, ROLES } from "../../../helpers/roles";
 import { CompanyEmailField } from "../../auth";
 import { useOffices } from "../../offices";

@@ -1,0 +1,6 @@
+import { Chip } from "./Chip";
+
+/** `role` is "radio" or "checkbox". */
+export function CheckableChip({ role, isChecked, ...chipProps }) {
+  return <Chip role={role} aria-checked={isChecked} isSelected={isChecked} {...chipProps} />;
+}
