@@ -1319,7 +1319,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/CandidateCount'
+                $ref: '#/components/schemas/RowCount'
           description: ''
         4XX:
           description: A refusal.
@@ -1582,7 +1582,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PendingCount'
+                $ref: '#/components/schemas/RowCount'
           description: ''
         4XX:
           description: A refusal.
@@ -3158,7 +3158,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PendingCount'
+                $ref: '#/components/schemas/RowCount'
           description: ''
         4XX:
           description: A refusal.
@@ -4725,15 +4725,6 @@ components:
       - location
       - skills
       - visa
-    CandidateCount:
-      type: object
-      description: Exposes snake_case fields under camelCase names. `validated_data`
-        stays snake_case.
-      properties:
-        count:
-          type: integer
-      required:
-      - count
     CandidateMatch:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -7546,15 +7537,6 @@ components:
           nullable: true
           description: Takes over work that the user can no longer hold. Null unassigns
             support work.
-    PendingCount:
-      type: object
-      description: Exposes snake_case fields under camelCase names. `validated_data`
-        stays snake_case.
-      properties:
-        count:
-          type: integer
-      required:
-      - count
     PersonInsights:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
@@ -8205,6 +8187,15 @@ components:
           format: binary
       required:
       - file
+    RowCount:
+      type: object
+      description: Exposes snake_case fields under camelCase names. `validated_data`
+        stays snake_case.
+      properties:
+        count:
+          type: integer
+      required:
+      - count
     ScoreRecord:
       type: object
       description: Exposes snake_case fields under camelCase names. `validated_data`
