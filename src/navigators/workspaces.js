@@ -79,7 +79,12 @@ export const WORKSPACES = {
     actions: [
       { name: "UserForm", label: "Invite a user", icon: "person-add", tone: "accent" },
       { name: "AssignmentForm", label: "Assign candidates", icon: "git-branch", tone: "violet" },
-      { name: "FeedbackForm", label: "Send feedback", icon: "chatbubble", tone: "primary" },
+      {
+        name: "FeedbackForm",
+        label: "Send feedback",
+        icon: "chatbubble-ellipses",
+        tone: "primary",
+      },
       { name: "CandidateForm", label: "Add candidate", icon: "people", tone: "success" },
     ],
     drawer: [
