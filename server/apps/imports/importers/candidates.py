@@ -214,7 +214,7 @@ class CandidateImporter(Importer):
             record["location"],
         ]
         if record.get("rate") is not None:
-            details.append(f"${record['rate']}/hr")
+            details.append(f"${str(record['rate']).removesuffix('.00')}/hr")
         return record["full_name"], [*details, ", ".join(record["skills"])]
 
     def list_keys(self, record: Record) -> list[Hashable]:
