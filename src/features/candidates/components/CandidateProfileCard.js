@@ -1,7 +1,9 @@
 import { StyleSheet } from "react-native";
 
+import { spacing } from "../../../assets/theme";
 import { AppText, Avatar, Card, Column, Divider, Row, TagList } from "../../../components";
 import { formatRate, joinParts } from "../../../helpers/format";
+import { useIsNarrowLayout } from "../../../helpers/useIsNarrowLayout";
 import { RecordStatusBadge } from "../../sync";
 import {
   describeCandidateStatus,
@@ -11,9 +13,10 @@ import {
 } from "../lib/candidateLabels";
 
 function Figure({ label, value }) {
+  const isNarrow = useIsNarrowLayout();
   return (
     <Column gap="none">
-      <AppText variant="strong" align="center">
+      <AppText variant={isNarrow ? "label" : "strong"} align="center">
         {value}
       </AppText>
       <AppText variant="secondary" align="center" style={styles.label}>
@@ -24,6 +27,10 @@ function Figure({ label, value }) {
 }
 
 export function CandidateProfileCard({ candidate }) {
+  const isNarrow = useIsNarrowLayout();
+  const badge = (
+    <RecordStatusBadge record={candidate} status={describeCandidateStatus(candidate)} />
+  );
   return (
     <Card>
       <Row>
@@ -33,8 +40,9 @@ export function CandidateProfileCard({ candidate }) {
           <AppText variant="secondary">
             {joinParts(candidate.location, candidate.relocate && "relocates")}
           </AppText>
+          {isNarrow && <Row style={styles.badgeRow}>{badge}</Row>}
         </Column>
-        <RecordStatusBadge record={candidate} status={describeCandidateStatus(candidate)} />
+        {!isNarrow && badge}
       </Row>
       <TagList tags={candidate.skills} />
       <Divider />
@@ -49,5 +57,6 @@ export function CandidateProfileCard({ candidate }) {
 }
 
 const styles = StyleSheet.create({
+  badgeRow: { paddingTop: spacing.xs },
   label: { fontSize: 12 },
 });
