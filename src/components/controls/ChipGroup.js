@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "../../assets/theme";
 import { CheckableChip } from "./CheckableChip";
 
 /** A one-tap choice among a few `options`. `label` is its accessible name. */
@@ -21,5 +20,5 @@ export function ChipGroup({ label, options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  options: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
 });

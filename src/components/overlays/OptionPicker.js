@@ -35,13 +35,15 @@ function SearchableOptionList({ options, renderOption }) {
   );
 }
 
-/** Picks one of `options` ({ value, label, hint }): in a sheet, or with search when many. */
+/** Picks one of `options` ({ value, label, hint, icon, tone }): in a sheet, or by search if many. */
 export function OptionPicker({ title, options, value, onSelect, onClose }) {
   function renderOption(option) {
     return (
       <RadioRow
         key={String(option.value)}
         isChecked={option.value === value}
+        icon={option.icon}
+        tone={option.tone}
         title={option.label}
         subtitle={option.hint}
         onPress={() => {

@@ -16,7 +16,7 @@ function NoFeedbackState({ onAdd }) {
       title={onAdd ? "No feedback yet – send your first" : "No feedback yet"}
       message={
         onAdd
-          ? "Recognise good work, or coach someone on a submission or interview."
+          ? "Praise good work, or coach someone on a submission or interview."
           : "Notes from your admins show up here."
       }
       action={onAdd && { label: "Write feedback", icon: "add", onPress: onAdd }}

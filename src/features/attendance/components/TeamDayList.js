@@ -26,7 +26,7 @@ function GroupChips({ members, group, onChange }) {
           key={value}
           role="radio"
           isChecked={value === group}
-          label={`${label} ${members.filter(({ day }) => includesDay(day)).length}`}
+          label={`${label} · ${members.filter(({ day }) => includesDay(day)).length}`}
           onPress={() => onChange(value)}
         />
       ))}

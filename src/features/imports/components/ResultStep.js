@@ -83,15 +83,23 @@ function CompletedSummary({ job }) {
 export function ResultStep({ job }) {
   const navigation = useNavigation();
   const openList = () => navigation.replace(IMPORT_KINDS[job.kind].routeName);
+  const openFileStep = () => navigation.setParams({ importId: undefined });
+  const isUndone = job.status === "undone";
   return (
     <ImportFrame
       kind={job.kind}
       fileName={job.fileName}
       stepNumber={3}
-      footer={<Button label={`View ${job.kind}`} onPress={openList} />}
+      footer={
+        isUndone ? (
+          <Button label="Import again" onPress={openFileStep} />
+        ) : (
+          <Button label={`View ${job.kind}`} onPress={openList} />
+        )
+      }
     >
       <ScrollContent>
-        {job.status === "undone" ? <UndoneSummary job={job} /> : <CompletedSummary job={job} />}
+        {isUndone ? <UndoneSummary job={job} /> : <CompletedSummary job={job} />}
       </ScrollContent>
     </ImportFrame>
   );
