@@ -1,8 +1,14 @@
-const BATCH_INTERVAL_MS = 400;
+const MIN_BATCH_INTERVAL_MS = 400;
+const MAX_BATCH_INTERVAL_MS = 4000;
+
+/** Slow refetches lengthen the interval, so that saves do not queue behind them on a busy server. */
+function getBatchIntervalMs(refetchDurationMs) {
+  return Math.max(MIN_BATCH_INTERVAL_MS, Math.min(2 * refetchDurationMs, MAX_BATCH_INTERVAL_MS));
+}
 
 /**
  * Calls `onBatch(topics)` at once for the first change. Later changes are collected until
- * BATCH_INTERVAL_MS after its promise settles, so a burst never cancels a refetch in progress.
+ * an interval after its promise settles, so a burst never cancels a refetch in progress.
  */
 export function createTopicBatcher(onBatch) {
   const pendingTopics = new Set();
@@ -13,8 +19,9 @@ export function createTopicBatcher(onBatch) {
     if (!isBusy) return;
     const topics = [...pendingTopics];
     pendingTopics.clear();
+    const startedAt = Date.now();
     await onBatch(topics);
-    setTimeout(flushTopics, BATCH_INTERVAL_MS);
+    setTimeout(flushTopics, getBatchIntervalMs(Date.now() - startedAt));
   }
 
   return {
