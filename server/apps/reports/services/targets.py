@@ -5,10 +5,10 @@ from datetime import date
 from functools import cache
 from uuid import UUID
 
-from django.db.models import QuerySet, TextChoices
+from django.db.models import TextChoices
 from django.utils import timezone
 
-from apps.accounts.models import RECRUITER_ROLES
+from apps.accounts.models import RECRUITER_ROLES, UserQuerySet
 from apps.companies.models import Company, get_default_working_days
 from apps.companies.periods import Period, get_company_date, get_period_bounds
 from apps.leave.dates import is_working_weekday, list_dates
@@ -52,7 +52,7 @@ class Target:
 NO_TARGET = Target()
 
 
-def calculate_targets(company: Company, period: Period, users: QuerySet) -> dict[UUID, Target]:
+def calculate_targets(company: Company, period: Period, users: UserQuerySet) -> dict[UUID, Target]:
     """Return the target of each active recruiter in `users`, counted from the week they joined."""
     today = get_company_date(company)
     period_dates = list_dates(get_start_date(period), get_end_date(period))
@@ -74,12 +74,15 @@ def calculate_targets(company: Company, period: Period, users: QuerySet) -> dict
             through_yesterday=per_day * sum(day < today for day in work_dates),
         )
 
-    rows = users.filter(
-        active=True,
-        role__in=RECRUITER_ROLES,
-        weekly_submission_target__gt=0,
-        created_at__lt=period.ends_at,
-    ).values_list("id", "weekly_submission_target", "office__working_days", "created_at")
+    rows = (
+        users.filter_can_sign_in()
+        .filter(
+            role__in=RECRUITER_ROLES,
+            weekly_submission_target__gt=0,
+            created_at__lt=period.ends_at,
+        )
+        .values_list("id", "weekly_submission_target", "office__working_days", "created_at")
+    )
     targets = {}
     for user_id, per_week, working_days, created_at in rows:
         first_date = period_dates[0]
