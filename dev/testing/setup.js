@@ -2,7 +2,7 @@ import "react-native-gesture-handler/jestSetup";
 
 import { notifyManager, timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
-import { Platform, ReactNativeVersion } from "react-native";
+import { NativeModules, Platform, ReactNativeVersion } from "react-native";
 
 jest.mock("react-native-reanimated", () => ({
   ...require("react-native-reanimated/mock"),
@@ -26,6 +26,9 @@ jest.mock("expo-localization", () => ({
 jest
   .spyOn(Platform, "constants", "get")
   .mockReturnValue({ ...Platform.constants, reactNativeVersion: ReactNativeVersion });
+
+// The preset ends a native animation on a timer, which would update state outside act().
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(() => {});
 
 configure({ asyncUtilTimeout: 10_000 });
 
