@@ -16,12 +16,13 @@ def build_mail(recipient: str, subject: str, *paragraphs: str) -> Mail:
     return Mail(recipient, " ".join(subject.split()), "\n\n".join(paragraphs) + "\n")
 
 
-def build_invite_mail(user: User, inviter_name: str, code: str) -> Mail:
+def build_invite_mail(user: User, code: str) -> Mail:
+    opening = f"{user.invited_by.full_name} invited you" if user.invited_by else "You are invited"
     return build_mail(
         user.email,
         f"Join {user.company.name} on Benchline",
         f"Hi {user.full_name},",
-        f"{inviter_name} invited you to {user.company.name} on Benchline.",
+        f"{opening} to {user.company.name} on Benchline.",
         f"Company code: {user.company.code}\nInvite code: {code}",
         'Open the Benchline app, enter the company code and tap "Accept an invite".',
         "The invite code works once and expires in 7 days.",

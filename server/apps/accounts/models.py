@@ -43,6 +43,9 @@ class User(CompanyModel, AbstractBaseUser):
     active = models.BooleanField(default=True)
     # The time of the latest invite, or null once the user has set a password.
     invited_at = models.DateTimeField(null=True, editable=False)
+    invited_by = models.ForeignKey(
+        "self", models.SET_NULL, null=True, editable=False, related_name="invitees"
+    )
 
     # Not stored: set only on the instance for which an invite was just issued.
     invite_code: str | None = None

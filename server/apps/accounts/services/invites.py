@@ -21,16 +21,16 @@ def validate_new_email(company: Company, email: str) -> None:
         raise EmailTakenError
 
 
-def send_invite(user: User, inviter_name: str) -> None:
+def send_invite(user: User, inviter: User | None) -> None:
     """Replace the invite code of `user`, mail it after commit, and set user.invite_code."""
-    save_changes(user, {"invited_at": timezone.now()})
+    save_changes(user, {"invited_at": timezone.now(), "invited_by": inviter})
     user.invite_code = issue_code(user, CodePurpose.INVITE)
     if user.active:
-        enqueue_task(deliver_mail, *build_invite_mail(user, inviter_name, user.invite_code))
+        enqueue_task(deliver_mail, *build_invite_mail(user, user.invite_code))
     publish_change(user.company_id, ["users"])
 
 
-def invite_user(company: Company, fields: dict[str, Any], inviter_name: str) -> User:
+def invite_user(company: Company, fields: dict[str, Any], inviter: User | None) -> User:
     """Create and invite a user. The returned instance carries invite_code.
 
     `fields` has email, full_name and role, and optionally id, office and weekly_submission_target.
@@ -44,12 +44,12 @@ def invite_user(company: Company, fields: dict[str, Any], inviter_name: str) -> 
     user = User(company=company, **{**fields, **target_fields, "email": email})
     user.set_unusable_password()
     user.save(force_insert=True)
-    send_invite(user, inviter_name)
+    send_invite(user, inviter)
     return user
 
 
-def resend_invite(user: User, inviter_name: str) -> None:
+def resend_invite(user: User, inviter: User | None) -> None:
     user.lock_and_reload()
     if not user.active or user.invited_at is None:
         raise InviteNotPendingError
-    send_invite(user, inviter_name)
+    send_invite(user, inviter)

@@ -55,7 +55,12 @@ def update_user(actor: User, user: User, changes: dict[str, Any]) -> None:
         # A code that was mailed to the earlier address, or before a deactivation, must not work.
         user.one_time_codes.all().delete()
         if user.active and user.invited_at is not None:
-            send_invite(user, actor.full_name)
+            send_invite(user, actor)
+    if not (user.active and user.is_admin):
+        # A former admin has seen the codes of their pending invites, so those are replaced.
+        pending_invitees = user.invitees.filter(invited_at__isnull=False)
+        for invitee in pending_invitees.select_for_update(no_key=True):
+            send_invite(invitee, inviter=None)
     if not user.active:
         end_sessions(user.company_id, user.sessions.all())
     publish_change(user.company_id, ["users"])

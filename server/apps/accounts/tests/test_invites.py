@@ -5,6 +5,7 @@ import pytest
 from django.utils import timezone
 
 from apps.accounts.models import OneTimeCode
+from apps.accounts.tests.factories import UserFactory
 from apps.accounts.tests.logins import (
     PASSWORD,
     WRONG_CODE,
@@ -182,3 +183,13 @@ def test_reactivation_does_not_restore_the_earlier_code(admin_client, invite, ac
     admin_client.patch(f"/admin/users/{invite['id']}", {"active": True})
 
     assert get_refusal(accept_invite()) == (400, "invalid_code")
+
+
+@pytest.mark.parametrize("changes", [{"active": False}, {"role": "bench_sales"}])
+def test_code_that_a_former_admin_saw_is_replaced(company, admin, accept_invite, changes):
+    second_admin = UserFactory(company=company, role="admin")
+
+    create_client(second_admin).patch(f"/admin/users/{admin.id}", changes)
+
+    assert accept_invite().status_code == 400
+    assert accept_invite(inviteCode=read_mailed_code("Invite code")).status_code == 200

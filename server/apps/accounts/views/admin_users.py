@@ -32,7 +32,7 @@ class BaseAdminUserViewSet(
         return InvitedUserSerializer if self.action == "create" else AdminUserSerializer
 
     def create_row(self, fields: dict[str, Any]) -> User:
-        return invite_user(self.user.company, fields, self.user.full_name)
+        return invite_user(self.user.company, fields, self.user)
 
     @extend_schema(request=None, responses=InvitedUserSerializer)
     @action(detail=True, methods=["post"], url_path="resend-invite")
@@ -40,5 +40,5 @@ class BaseAdminUserViewSet(
         """Issues a new invite code, which replaces the earlier one."""
         user = self.get_object()
         limit_requests(f"invite:{user.id}", MAX_MAILS_PER_RECIPIENT)
-        resend_invite(user, self.user.full_name)
+        resend_invite(user, self.user)
         return Response(InvitedUserSerializer(user).data)

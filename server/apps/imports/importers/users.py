@@ -94,9 +94,8 @@ class UserImporter(Importer):
         return User.objects.filter_visible_rows(self.user).values("email")
 
     def create_records(self, records: list[Record]) -> Iterator[list[UUID]]:
-        company, inviter_name = self.user.company, self.user.full_name
         for batch in split_into_batches(records):
-            yield [invite_user(company, record, inviter_name).id for record in batch]
+            yield [invite_user(self.user.company, record, self.user).id for record in batch]
 
     def remove_records(self, record_ids: list[UUID]) -> None:
         User.objects.filter(id__in=record_ids).delete()

@@ -74,6 +74,6 @@ class Command(BaseCommand):
                 time_zone=fields["time_zone"],
             )
             set_current_company(company.id)
-            admin = invite_user(company, admin_fields, inviter_name="Your Benchline provider")
+            admin = invite_user(company, admin_fields, inviter=None)
         self.stdout.write(f"Created {company.name} with company code {company.code}.")
         self.stdout.write(f"Invite code for {admin.email}: {admin.invite_code}")
