@@ -54,6 +54,12 @@ def test_approved_check_in_recalculates_lateness(dallas_user, admin):
     assert list_attendance(dallas_user)[0]["isLate"] is False
 
 
+def test_approved_check_in_after_the_threshold_is_late(dallas_user, admin):
+    post_decision(admin, post_correction(dallas_user, checkInTime="10:01"), "approve")
+
+    assert list_attendance(dallas_user)[0]["isLate"] is True
+
+
 def test_correction_keeps_the_time_that_it_replaced(dallas_user, admin):
     post_check_in(dallas_user, "2027-02-09T18:00Z")
 

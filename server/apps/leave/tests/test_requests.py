@@ -45,6 +45,10 @@ def test_invalid_request_names_its_field(recruiter_client, end_date, fields, exp
     assert list(response.json()["fields"]) == [expected_field]
 
 
+def test_request_of_366_days_is_accepted(recruiter_client):
+    assert post_leave(recruiter_client, "2027-03-03", "2028-03-02").status_code == 201
+
+
 def test_overlap_on_the_last_date_is_refused(recruiter, recruiter_client):
     LeaveRequestFactory(user=recruiter, end_date=date(2027, 3, 5), status="approved")
 
