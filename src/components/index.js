@@ -68,4 +68,4 @@ export {
   QueryScrollContent,
   RefetchErrorNotice,
 } from "./states/QueryContent";
-export { CardListSkeleton, Skeleton, SkeletonBlock } from "./states/Skeleton";
+export { CardListSkeleton, Skeleton, SkeletonBlock, SkeletonRow } from "./states/Skeleton";

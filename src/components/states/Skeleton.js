@@ -34,18 +34,24 @@ export function SkeletonBlock({ width = "100%", height = 13, borderRadius = radi
   return <Row style={{ width, height, borderRadius, backgroundColor: colors.surfaceVariant }} />;
 }
 
+export function SkeletonRow() {
+  return (
+    <Row>
+      <SkeletonBlock width={42} height={42} borderRadius={radius.input} />
+      <Column gap="sm" isFlexible>
+        <SkeletonBlock width="55%" />
+        <SkeletonBlock width="38%" />
+      </Column>
+    </Row>
+  );
+}
+
 export function CardListSkeleton({ cardCount = 4 }) {
   return (
     <Skeleton>
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index}>
-          <Row>
-            <SkeletonBlock width={42} height={42} borderRadius={radius.input} />
-            <Column gap="sm" isFlexible>
-              <SkeletonBlock width="55%" />
-              <SkeletonBlock width="38%" />
-            </Column>
-          </Row>
+          <SkeletonRow />
           <SkeletonBlock width="70%" height={20} />
           <SkeletonBlock width="90%" />
         </Card>

@@ -10,6 +10,7 @@ import {
 } from "../../features/candidates";
 import { ExportButton } from "../../features/exports";
 import { useCurrentUser } from "../../features/session";
+import { formatNumber } from "../../helpers/format";
 
 const SCOPE_BY_ROLE = { admin: "in your company", support: "that you support" };
 
@@ -34,7 +35,7 @@ export function CandidatesScreen({ navigation, route }) {
   return (
     <Screen
       title="Candidates"
-      subtitle={count > 0 && `${count.toLocaleString("en-US")} ${scope}`}
+      subtitle={count > 0 && `${formatNumber(count)} ${scope}`}
       action={
         openForm && (
           <>

@@ -5,16 +5,13 @@ from django.utils import timezone
 
 from apps.candidates.tests.factories import CandidateFactory
 from tests.concurrency import run_concurrently
+from tests.lists import list_results
 from tests.rows import list_rows, update_row
 
 
 def post_assignment(client, candidates, owner):
     candidate_ids = [candidate.id for candidate in candidates]
     return client.post("/admin/assignments", {"candidateIds": candidate_ids, "userId": owner.id})
-
-
-def list_results(client, path):
-    return client.get(path).json()["results"]
 
 
 def test_assignment_moves_access_to_the_new_owner(

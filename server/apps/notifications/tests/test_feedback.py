@@ -8,15 +8,12 @@ from apps.notifications.tests.factories import FeedbackFactory
 from apps.requirements.tests.factories import RequirementFactory
 from apps.submissions.tests.factories import SubmissionFactory
 from tests.clients import create_client
+from tests.lists import list_results
 from tests.rows import update_row
 
 
 def post_feedback(client, recipient, **fields):
     return client.post("/feedback", {"toId": recipient.id, "text": "Great follow-up", **fields})
-
-
-def list_results(client, path):
-    return client.get(path).json()["results"]
 
 
 def test_feedback_adds_an_unread_inbox_item(admin_client, recruiter, recruiter_client):

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { Button, DetailRow, ListRow, Notice, RowGroup, Sheet } from "../../../components";
+import { Button, ListRow, Notice, renderDetailRows, RowGroup, Sheet } from "../../../components";
 import { formatDateAs } from "../../../helpers/time";
 import { useCurrentUser } from "../../session";
 import {
@@ -11,7 +11,7 @@ import {
   formatOfficeTime,
 } from "../lib/attendanceLabels";
 
-function listDetails(attendance) {
+function renderDetails(attendance) {
   const { checkInAt, checkOutAt, timeZone, isCheckOutOutsideRadius } = attendance;
   const isLateAndIncomplete = attendance.isLate && attendance.status === "incomplete";
   const valuesByLabel = {
@@ -22,7 +22,7 @@ function listDetails(attendance) {
       isCheckOutOutsideRadius && `${formatDistance(attendance.checkOutDistanceM)} away`,
     Corrected: attendance.isCorrected && (attendance.isRemote ? "Remote day" : "By request"),
   };
-  return Object.entries(valuesByLabel).filter(([, value]) => value);
+  return renderDetailRows(valuesByLabel);
 }
 
 /** The detail of one `day` of `calendar`. With `isOwn` it offers a correction or leave. */
@@ -52,10 +52,7 @@ export function DaySheet({ day, calendar, isOwn, onClose }) {
           title={label}
           subtitle={leave ? formatDayLeave(leave) : holidayName}
         />
-        {attendance &&
-          listDetails(attendance).map(([name, value]) => (
-            <DetailRow key={name} label={name} value={value} />
-          ))}
+        {attendance && renderDetails(attendance)}
       </RowGroup>
       {hasPendingCorrection && (
         <Notice tone="warning" icon="hourglass" title="A correction is waiting for approval" />

@@ -1,18 +1,12 @@
 import { radius } from "../../../assets/theme";
-import { Card, Column, Row, Skeleton, SkeletonBlock } from "../../../components";
+import { Card, Column, Row, Skeleton, SkeletonBlock, SkeletonRow } from "../../../components";
 
 function RowsSkeleton({ rowCount }) {
   return (
     <Card>
       <Column gap="xl">
         {Array.from({ length: rowCount }, (_, index) => (
-          <Row key={index}>
-            <SkeletonBlock width={42} height={42} borderRadius={radius.input} />
-            <Column gap="sm" isFlexible>
-              <SkeletonBlock width="55%" />
-              <SkeletonBlock width="38%" />
-            </Column>
-          </Row>
+          <SkeletonRow key={index} />
         ))}
       </Column>
     </Card>
