@@ -43,6 +43,12 @@ def test_target_starts_in_the_week_that_the_user_joined(company, admin_client):
     assert get_targets(admin_client, period="month") == (14, 36)
 
 
+def test_invitee_has_no_target(company, admin_client):
+    create_recruiter(company, invited_at="2027-03-01T17:00Z")
+
+    assert get_targets(admin_client) == (0, 0)
+
+
 def test_period_before_the_user_joined_has_no_target(company, admin_client):
     create_recruiter(company, created_at="2027-03-10T17:00Z")
 
