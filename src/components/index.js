@@ -60,6 +60,7 @@ export { MessageSheet } from "./overlays/MessageSheet";
 export { ModalScreen } from "./overlays/ModalScreen";
 export { OptionPicker } from "./overlays/OptionPicker";
 export { Sheet } from "./overlays/Sheet";
+export { SheetProvider } from "./overlays/SheetProvider";
 export { ToastHost, useToast } from "./overlays/ToastHost";
 export { EmptyState, NoMatchState } from "./states/EmptyState";
 export {

@@ -1,8 +1,7 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 
 import { useTheme } from "../assets/theme";
-import { ConfirmationProvider } from "../components";
+import { ConfirmationProvider, SheetProvider } from "../components";
 import { useSessionState } from "../features/session";
 import { navigationRef } from "../helpers/navigationRef";
 import { BiometricUnlockScreen } from "../screens/unlock/BiometricUnlockScreen";
@@ -27,9 +26,9 @@ export function RootNavigator() {
       ref={navigationRef}
       theme={navigationTheme}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <ConfirmationProvider>{user ? <SignedInStack /> : <SignedOutStack />}</ConfirmationProvider>
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radius, spacing, useTheme } from "../../assets/theme";
 import { AppText } from "../display/AppText";
+import { useOpenSheetRegistration } from "./SheetProvider";
 
 /** A sibling of the navigator, which it hides from VoiceOver. A native View ignores aria-modal. */
 function Container({ children }) {
@@ -48,6 +49,7 @@ export function Sheet({ title, label = title, canDragContent = true, onClose, ch
   const modalRef = useRef(null);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  useOpenSheetRegistration();
 
   useEffect(() => {
     Keyboard.dismiss();
