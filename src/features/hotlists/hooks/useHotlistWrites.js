@@ -1,6 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 
+import { createRowCreator } from "../../../api/rowCreator";
 import { useOnlineMutation } from "../../../api/useOnlineMutation";
 import { useServices } from "../../../services";
 import { deleteHotlist, fetchHotlist, patchHotlist, postHotlist } from "../api/hotlistApi";
@@ -18,12 +19,13 @@ function useHotlistMutation(mutationFn) {
 export function useSaveHotlist(hotlist, { candidateIds, candidates }) {
   const { crypto } = useServices();
   const queryClient = useQueryClient();
-  // One id for every attempt, so that a retry after a lost response creates no duplicate.
-  const [newId] = useState(() => crypto.createId());
+  const [createRow] = useState(() =>
+    createRowCreator({ id: crypto.createId(), postRow: postHotlist, patchRow: patchHotlist }),
+  );
   return useHotlistMutation(async (name) => {
     const savedHotlist = hotlist
       ? await patchHotlist(hotlist.id, { name, candidateIds })
-      : await postHotlist({ id: newId, name, candidateIds });
+      : await createRow({ name, candidateIds });
     queryClient.setQueryData(getHotlistKey(savedHotlist.id), { ...savedHotlist, candidates });
     return savedHotlist;
   });

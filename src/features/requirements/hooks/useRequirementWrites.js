@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { createRowCreator } from "../../../api/rowCreator";
 import { useOnlineMutation } from "../../../api/useOnlineMutation";
 import { getChangedFields } from "../../../helpers/formRules";
 import { useServices } from "../../../services";
@@ -21,13 +22,18 @@ export function useUpdateRequirement(requirementId) {
 /** Returns a function that edits `requirement`, or creates one when it is undefined. */
 export function useSaveRequirement(requirement) {
   const { crypto } = useServices();
-  // Every attempt sends the same id, so a retry after a lost response creates no second row.
-  const [newId] = useState(() => crypto.createId());
-  const creation = useOnlineMutation({ ...MUTATION_OPTIONS, mutationFn: createRequirement });
+  const [createRow] = useState(() =>
+    createRowCreator({
+      id: crypto.createId(),
+      postRow: createRequirement,
+      patchRow: updateRequirement,
+    }),
+  );
+  const creation = useOnlineMutation({ ...MUTATION_OPTIONS, mutationFn: createRow });
   const update = useUpdateRequirement(requirement?.id);
   return function saveRequirement(formValues, initialFormValues) {
     const fields = getRequirementFields(formValues);
-    if (!requirement) return creation.mutateAsync({ ...fields, id: newId });
+    if (!requirement) return creation.mutateAsync(fields);
     return update.mutateAsync(getChangedFields(getRequirementFields(initialFormValues), fields));
   };
 }
