@@ -7,7 +7,6 @@ const UNTRANSPILED_PACKAGES = [
   "@react-native",
   "@react-navigation",
   "@reduxjs",
-  "@shopify/flash-list",
   "expo",
   "gifted-charts-core",
   "immer",

@@ -2,7 +2,7 @@ import "react-native-gesture-handler/jestSetup";
 
 import { notifyManager, timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
-import { NativeModules, Platform, ReactNativeVersion } from "react-native";
+import { Platform, ReactNativeVersion } from "react-native";
 
 jest.mock("react-native-reanimated", () => ({
   ...require("react-native-reanimated/mock"),
@@ -22,13 +22,13 @@ jest.mock("expo-localization", () => ({
   getCalendars: jest.fn(() => [{ timeZone: process.env.TZ, uses24hourClock: false }]),
 }));
 
-// The preset reports version 1000.0.0, which sends the drawer down its deprecated code path.
-jest
-  .spyOn(Platform, "constants", "get")
-  .mockReturnValue({ ...Platform.constants, reactNativeVersion: ReactNativeVersion });
-
-// The preset ends a native animation on a timer, which would update state outside act().
-NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(() => {});
+jest.spyOn(Platform, "constants", "get").mockReturnValue({
+  ...Platform.constants,
+  // The preset reports version 1000.0.0, for which the drawer uses a deprecated API.
+  reactNativeVersion: ReactNativeVersion,
+  // Animation frames would update state outside act().
+  isDisableAnimations: true,
+});
 
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -26,7 +26,7 @@ function refuseNextEdit(app, refusal) {
 describe("offline records", () => {
   it("keeps a pending edit on its row through a refetch", async () => {
     const { app, candidate } = await signInWithCandidate();
-    app.api.setHandler("PATCH /candidates/{id}", () => new Promise(() => {}));
+    app.api.setHandler("PATCH /candidates/{id}", () => ({ status: 503 }));
     await pressControl("Candidates", "tab");
     await editRate(app, candidate, "75");
 
