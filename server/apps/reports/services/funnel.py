@@ -2,6 +2,7 @@
 
 from operator import itemgetter
 from typing import Any
+from uuid import UUID
 
 from django.db.models import Count, Q
 
@@ -31,8 +32,16 @@ def build_stage_counts(period: Period, user: User | None = None) -> dict[str, Co
     }
 
 
-def count_funnel(period: Period, user: User | None = None) -> dict[str, int]:
+def count_funnel(period: Period, user: User) -> dict[str, int]:
     return SUBMISSIONS.filter_rows(period, user).aggregate(**build_stage_counts(period, user))
+
+
+def count_team_funnel(period: Period) -> tuple[dict[str, int], dict[UUID, int]]:
+    """Return the company's funnel and, from the same scan, each user's submission count."""
+    stage_counts = build_stage_counts(period)
+    rows = list(SUBMISSIONS.filter_rows(period).values("user_id").annotate(**stage_counts))
+    funnel = {stage: sum(row[stage] for row in rows) for stage in stage_counts}
+    return funnel, {row["user_id"]: row["submitted_count"] for row in rows}
 
 
 def count_funnel_by_group(period: Period, group: str) -> list[dict[str, Any]]:

@@ -5,9 +5,9 @@ from apps.accounts.models import RECRUITER_ROLES, User
 from apps.attendance.days import calculate_totals, list_attendance_days
 from apps.companies.models import Company
 from apps.companies.periods import Period, PeriodUnit, get_period_bounds
-from apps.reports.counting import INTERVIEWS, PLACEMENTS, SUBMISSIONS
+from apps.reports.counting import INTERVIEWS, PLACEMENTS
 from apps.reports.date_ranges import describe_period, get_end_date, get_start_date
-from apps.reports.services.funnel import count_funnel
+from apps.reports.services.funnel import count_funnel, count_team_funnel
 from apps.reports.services.targets import NO_TARGET, Target, calculate_targets
 from apps.reports.services.trend import count_trend
 
@@ -22,10 +22,14 @@ def describe_pace(submission_count: int, target: Target) -> dict[str, Any]:
 
 
 def summarize_period(
-    company: Company, unit: PeriodUnit, period: Period, target: Target, user: User | None = None
+    company: Company,
+    unit: PeriodUnit,
+    period: Period,
+    target: Target,
+    funnel: dict[str, int],
+    user: User | None = None,
 ) -> dict[str, Any]:
     """Return the fields of PeriodSummarySerializer, for `user` or else the whole company."""
-    funnel = count_funnel(period, user)
     return {
         **describe_period(period),
         **describe_pace(funnel["submitted_count"], target),
@@ -41,7 +45,7 @@ def summarize_period(
 def get_team_insights(company: Company, unit: PeriodUnit, day: date | None) -> dict[str, Any]:
     period = get_period_bounds(company, unit, day)
     targets = calculate_targets(company, period, User.objects.all())
-    submission_counts = SUBMISSIONS.count_by_user(period)
+    funnel, submission_counts = count_team_funnel(period)
     people = [
         {
             "user_id": user.id,
@@ -53,7 +57,7 @@ def get_team_insights(company: Company, unit: PeriodUnit, day: date | None) -> d
     ]
     people.sort(key=lambda person: (-person["submission_count"], person["full_name"].casefold()))
     team_target = sum(targets.values(), NO_TARGET)
-    return {**summarize_period(company, unit, period, team_target), "people": people}
+    return {**summarize_period(company, unit, period, team_target, funnel), "people": people}
 
 
 def get_person_insights(user: User, unit: PeriodUnit, day: date | None) -> dict[str, Any]:
@@ -62,7 +66,7 @@ def get_person_insights(user: User, unit: PeriodUnit, day: date | None) -> dict[
     target = targets.get(user.id, NO_TARGET)
     days = list_attendance_days([user], get_start_date(period), get_end_date(period))[user.id]
     return {
-        **summarize_period(user.company, unit, period, target, user),
+        **summarize_period(user.company, unit, period, target, count_funnel(period, user), user),
         "user": user,
         "attendance": calculate_totals(days),
     }
