@@ -212,5 +212,10 @@ LOGGING = {
         "console": {"class": "logging.StreamHandler", "formatter": "redacting", "level": "INFO"}
     },
     "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
+    "loggers": {
+        "django": {"handlers": [], "level": "ERROR"},
+        # Uvicorn's own handlers would write exception messages and query strings.
+        "uvicorn.error": {"handlers": ["console"], "propagate": False},
+        "uvicorn.access": {"handlers": [], "propagate": False},
+    },
 }

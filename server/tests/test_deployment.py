@@ -11,6 +11,13 @@ from psycopg_pool import ConnectionPool, PoolTimeout
 from config import celery_app
 from tests.clients import send_asgi_request
 
+UVICORN_LOGGING_SCRIPT = """
+import logging, uvicorn
+uvicorn.Config("config.asgi:application").load()
+logging.getLogger("uvicorn.error").error("Exception", exc_info=ValueError("Priya"))
+logging.getLogger("uvicorn.access").info("%s %s %s %s %d", "", "GET", "/?search=Priya", "1.1", 200)
+"""
+
 
 def run_with_production_settings(*arguments, **overrides):
     """Run Python with only the required settings. An override of None removes a setting."""
@@ -47,6 +54,13 @@ def test_server_does_not_start_without_a_strong_secret_key(secret_key):
 
     assert result.returncode == 1
     assert "SECRET_KEY" in result.stderr.splitlines()[-1]
+
+
+def test_uvicorn_logs_no_exception_message_or_query_string():
+    result = run_with_production_settings("-c", UVICORN_LOGGING_SCRIPT)
+
+    assert "ValueError" in result.stderr
+    assert "Priya" not in result.stdout + result.stderr
 
 
 def test_every_scheduled_task_is_registered():

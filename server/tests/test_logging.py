@@ -4,12 +4,14 @@ from smtplib import SMTPDataError
 from unittest.mock import Mock
 
 import pytest
+from celery.worker.consumer import Consumer
 from django.db import connection
 
 from apps.accounts.tasks import deliver_mail
 from apps.core.log_formatter import RedactingFormatter
 
 LATITUDE = 32.912345
+MAIL_BODY = "Reset code: 7K2M9PQX"
 
 
 @pytest.fixture
@@ -37,6 +39,13 @@ def constraint_violation_log(log_output, anonymous_client, monkeypatch):
     return log_output.getvalue()
 
 
+@pytest.fixture
+def unknown_task_log(log_output):
+    message = Mock(body=MAIL_BODY, headers={"id": "1", "task": "old_task", "argsrepr": MAIL_BODY})
+    Consumer.on_unknown_task(Mock(), None, message, KeyError("old_task"))
+    return log_output.getvalue()
+
+
 def test_database_error_is_logged_with_its_constraint_name(constraint_violation_log):
     assert "SQLSTATE 23514 positions positions_lat_check" in constraint_violation_log
 
@@ -58,11 +67,18 @@ def test_view_error_is_logged_without_its_message(log_output, recruiter_client, 
 
 
 def test_failed_task_is_logged_without_its_arguments(log_output, monkeypatch):
-    body = "Reset code: 7K2M9PQX"
-    error = SMTPDataError(554, f"Rejected: {body}")
+    error = SMTPDataError(554, f"Rejected: {MAIL_BODY}")
     monkeypatch.setattr("apps.accounts.tasks.send_mail", Mock(side_effect=error))
 
-    deliver_mail.apply(["maya@example.com", "Reset", body], retries=6, throw=False)
+    deliver_mail.apply(["maya@example.com", "Reset", MAIL_BODY], retries=6, throw=False)
 
     assert "SMTPDataError" in log_output.getvalue()
-    assert body not in log_output.getvalue()
+    assert MAIL_BODY not in log_output.getvalue()
+
+
+def test_unknown_task_is_logged_with_its_name(unknown_task_log):
+    assert "old_task" in unknown_task_log
+
+
+def test_unknown_task_is_logged_without_its_arguments(unknown_task_log):
+    assert MAIL_BODY not in unknown_task_log

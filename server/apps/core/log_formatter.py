@@ -52,6 +52,9 @@ class RedactingFormatter(logging.Formatter):
 
     def format(self, record: logging.LogRecord) -> str:
         record = copy(record)
+        if record.funcName == "on_unknown_task":
+            # Celery names the task in the first line, and dumps its arguments in the others.
+            record.msg, record.args = record.getMessage().splitlines()[0], None
         record.args = redact_arguments(record.args)
         # Another handler may have cached its own rendering of the exception.
         record.exc_text = None
