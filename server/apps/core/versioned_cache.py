@@ -7,13 +7,15 @@ from time import perf_counter
 from typing import Any, NamedTuple, TypeVar
 from uuid import UUID
 
-from django.core.cache import cache
+from django.core.cache.backends.locmem import LocMemCache
 
 from apps.core.models import DataVersion
 from apps.core.request_time import request_received_at
 
 ValueT = TypeVar("ValueT")
 
+# Not Django's default cache, which may be shared: started_at is comparable only in one process.
+cache = LocMemCache("versioned", {"TIMEOUT": 300, "OPTIONS": {"MAX_ENTRIES": 300}})
 locks_by_company_id: dict[UUID, Lock] = {}
 
 

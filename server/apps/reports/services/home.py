@@ -9,7 +9,7 @@ from apps.interviews.home import get_interviews_home
 from apps.notifications.home import get_notifications_home
 from apps.reports.counting import count_activity
 from apps.reports.services.attention import get_attention_home
-from apps.reports.services.rankings import rank_users
+from apps.reports.services.rankings import get_user_row, rank_users
 from apps.reports.services.trend import count_trend
 from apps.requirements.home import get_requirements_home
 
@@ -24,7 +24,7 @@ def get_activity_home(user: User) -> dict[str, Any]:
     week = get_period_bounds(company, "week", today)
     cache_key = ("ranked users", week, company.point_weights)
     rows = get_or_calculate(company.id, cache_key, lambda: rank_users(company, week))
-    own_row = next(row for row in rows if row.user_id == user.id)
+    own_row = get_user_row(rows, user)
     return {
         "company_date": today,
         "weekly_submission_count": own_row.submission_count,

@@ -58,6 +58,16 @@ def rank_users(company: Company, period: Period, role: str | None = None) -> lis
     return rows
 
 
+def get_user_row(rows: list[RankingRow], user: User) -> RankingRow:
+    for row in rows:
+        if row.user_id == user.id:
+            return row
+    # `user` was deactivated or made an admin after this request loaded them.
+    return RankingRow(
+        user.id, user.full_name, user.role, points=0, rank=len(rows) + 1, **vars(NO_ACTIVITY)
+    )
+
+
 def get_rankings(
     company: Company, unit: PeriodUnit, day: date | None = None, role: str | None = None
 ) -> Rankings:

@@ -1,3 +1,4 @@
+import re
 from contextvars import copy_context
 from threading import Barrier
 from time import perf_counter
@@ -9,6 +10,7 @@ from apps.core.isolation import open_company_transaction
 from apps.core.models import DataVersion
 from apps.core.request_time import request_received_at
 from apps.interviews.tests.factories import InterviewFactory
+from apps.reports.services.rankings import get_rankings, rank_users
 from apps.submissions.tests.factories import PlacementFactory, SubmissionFactory
 from tests.clients import create_client
 from tests.concurrency import run_concurrently
@@ -130,3 +132,29 @@ def test_sequential_writes_leave_one_version_row(company, recruiter):
     SubmissionFactory.create_batch(3, user=recruiter)
 
     assert len(list_rows(company, DataVersion.objects.all())) == 1
+
+
+def test_rankings_read_only_tables_with_a_version_trigger(company):
+    with open_company_transaction(company.id), CaptureQueriesContext(connection) as queries:
+        get_rankings(company, "week")
+    statements = " ".join(query["sql"] for query in queries)
+    queried_tables = set(re.findall(r'(?:FROM|JOIN) "(\w+)"', statements))
+
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT tgrelid::regclass::text FROM pg_trigger "
+            "WHERE tgfoid = 'advance_data_version'::regproc"
+        )
+        assert queried_tables == {table_name for (table_name,) in cursor.fetchall()}
+
+
+def test_home_loads_when_the_user_becomes_an_admin_during_the_request(
+    recruiter, recruiter_client, monkeypatch
+):
+    def rank_users_after_promotion(*args):
+        run_concurrently(lambda: update_row(recruiter, role="admin"))
+        return rank_users(*args)
+
+    monkeypatch.setattr("apps.reports.services.home.rank_users", rank_users_after_promotion)
+
+    assert recruiter_client.get("/home").json()["weeklyRanking"]["points"] == 0
