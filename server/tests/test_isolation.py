@@ -55,3 +55,12 @@ def test_company_setting_ends_with_the_request(recruiter_client):
     recruiter_client.get("/me")
 
     assert User.objects.count() == 0
+
+
+def test_role_is_set_again_on_a_reused_connection():
+    for _ in range(connection.pool.max_size + 1):
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT current_user")
+            assert cursor.fetchone() == ("pg_database_owner",)
+            cursor.execute("RESET ROLE")
+        connection.close()

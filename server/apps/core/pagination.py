@@ -70,10 +70,6 @@ class KeysetPagination(BasePagination):
         }
 
 
-def get_cursor_signer(ordering: tuple[str, ...]) -> signing.Signer:
-    return signing.Signer(salt=f"cursor:{','.join(ordering)}")
-
-
 def create_cursor_signer(ordering: tuple[str, ...]) -> signing.Signer:
     return signing.Signer(salt=f"cursor:{','.join(ordering)}")
 
