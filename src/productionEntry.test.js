@@ -19,7 +19,15 @@ jest.mock("expo-crypto/build/aes/ExpoCryptoAES", () =>
   jest.requireActual("expo-crypto/build/aes/ExpoCryptoAES.web"),
 );
 jest.mock("expo-notifications", () => ({
-  ...jest.requireActual("expo-notifications"),
+  AndroidImportance: {},
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  setBadgeCountAsync: async () => true,
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
   getPermissionsAsync: async () => ({ granted: false }),
   getLastNotificationResponse: () => null,
 }));
