@@ -49,6 +49,7 @@ export function Button({
         variant="button"
         color={color}
         align="center"
+        maxFontSizeMultiplier={isCompact ? 1.4 : 2}
         style={[styles.label, isCompact && styles.compactLabel]}
       >
         {label}

@@ -23,7 +23,7 @@ export function SegmentedControl({ options, value, onChange }) {
                 variant="label"
                 align="center"
                 color={isSelected ? "text" : "muted"}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={1.2}
                 style={styles.label}
               >
                 {option.label}

@@ -13,7 +13,7 @@ export function StatTile({ icon, tone, value, label, onPress }) {
         <Icon name={icon} size={17} color={tone} />
         <AppText variant="title">{value}</AppText>
       </View>
-      <AppText variant="caption" color={tone}>
+      <AppText variant="caption" color={tone} maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>
     </Touchable>

@@ -1,12 +1,15 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { radius, spacing, useTheme } from "../../../assets/theme";
 import { AppText, Column, IconButton, Row, SegmentedControl } from "../../../components";
 import { formatRelativePeriod } from "../lib/periods";
 
+const MIN_UNITS_WIDTH = 186;
+
 /** `selection` comes from usePeriodSelection. The two controls wrap on a narrow screen. */
 export function PeriodPicker({ unitOptions, selection }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { period, startDate, isCurrent, setPeriod } = selection;
   const { unit, offset } = period;
   const surface = {
@@ -15,7 +18,7 @@ export function PeriodPicker({ unitOptions, selection }) {
   };
   return (
     <Row gap="sm" canWrap style={styles.picker}>
-      <Column style={styles.units}>
+      <Column style={[styles.units, { flexBasis: MIN_UNITS_WIDTH * fontScale }]}>
         <SegmentedControl
           options={unitOptions}
           value={unit}
@@ -53,7 +56,7 @@ export function PeriodPicker({ unitOptions, selection }) {
 
 const styles = StyleSheet.create({
   picker: { rowGap: spacing.sm },
-  units: { flexGrow: 1, flexBasis: 186 },
+  units: { flexGrow: 1, flexShrink: 1 },
   stepper: { flexGrow: 1, flexBasis: 156, borderRadius: radius.input },
   label: { flex: 1, marginHorizontal: -spacing.md, pointerEvents: "none" },
   disabled: { opacity: 0.25 },
